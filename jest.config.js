@@ -1,0 +1,65 @@
+const androidPreset = require('jest-expo/android/jest-preset');
+const iosPreset = require('jest-expo/ios/jest-preset');
+
+/** Packages that are published as ES modules only, which Jest must transform. */
+const ES_MODULE_PACKAGES = [
+  '@exodus/bytes',
+  '@maplibre',
+  '@shopify',
+  'd3-[a-z]+',
+  'flatbush',
+  'flatqueue',
+  'geodesy',
+  'internmap',
+  'mobx',
+  'saxen',
+  'suncalc',
+].join('|');
+
+/** Suites outside `npm test`. A file named `*.SUITE.test.ts` belongs to the project `SUITE`. */
+const EXTRA_SUITES = ['browser', 'build', 'conformance', 'stress'];
+
+function createNodeProject(displayName, testMatch, excludedSuffixes = []) {
+  return {
+    displayName,
+    testMatch,
+    testPathIgnorePatterns: [
+      '/node_modules/',
+      ...excludedSuffixes.map((suffix) => `\\.${suffix}\\.test\\.ts$`),
+    ],
+    transform: { '\\.m?[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
+    transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES})`],
+  };
+}
+
+function createNativeProject(platform, preset, testMatch) {
+  const { passWithNoTests, watchPlugins, ...projectOptions } = preset;
+  const [packagePattern, ...otherPatterns] = preset.transformIgnorePatterns;
+  return {
+    ...projectOptions,
+    displayName: platform,
+    testMatch: [`**/*.${platform}.test.ts?(x)`, ...testMatch],
+    testPathIgnorePatterns: ['/node_modules/', platform === 'ios' ? '\\.android\\.' : '\\.ios\\.'],
+    testEnvironment: '<rootDir>/apps/mobile/test/setup/SkiaEnvironment.js',
+    resolver: '<rootDir>/apps/mobile/test/setup/resolveModule.js',
+    setupFiles: [
+      ...preset.setupFiles,
+      'react-native-gesture-handler/jestSetup.js',
+      '@shopify/react-native-skia/jestSetup.js',
+    ],
+    transformIgnorePatterns: [
+      packagePattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES}|`),
+      ...otherPatterns,
+    ],
+  };
+}
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    createNodeProject('node', ['**/*.test.ts'], ['ios', 'android', ...EXTRA_SUITES]),
+    createNativeProject('ios', iosPreset, ['**/*.test.tsx']),
+    createNativeProject('android', androidPreset, ['**/test/acceptance/*.test.tsx']),
+    ...EXTRA_SUITES.map((suite) => createNodeProject(suite, [`**/*.${suite}.test.ts`])),
+  ],
+};

@@ -1,0 +1,4 @@
+export type * from './Tracker';
+export type * from './TrackerEvent';
+export type * from './TrackerOutput';
+export type * from './TrackerSnapshot';
