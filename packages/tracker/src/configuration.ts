@@ -1,0 +1,13 @@
+import type { TrackerConfiguration } from './TrackerEvent';
+
+export const DEFAULT_TRACKER_CONFIGURATION: Readonly<TrackerConfiguration> = {
+  timeZone: 'UTC',
+  stationaryTimeoutMin: 3,
+  floorHeightM: 3,
+  hasBarometer: true,
+  hasMotionActivity: true,
+  locationAccess: 'always',
+  isForeground: false,
+  isPositionDisplayed: false,
+  isPositionShared: false,
+};

@@ -1,0 +1,17 @@
+/** Both bounds are included. */
+export interface NumberRange {
+  readonly min: number;
+  readonly max: number;
+}
+
+/** From the shore of the Dead Sea to above the summit of Everest. */
+export const CALIBRATION_ALTITUDE_RANGE_M: NumberRange = { min: -500, max: 9000 };
+
+export const FLOOR_HEIGHT_RANGE_M: NumberRange = { min: 2, max: 8 };
+
+export const STATIONARY_TIMEOUT_RANGE_MIN: NumberRange = { min: 1, max: 60 };
+
+/** Returns false for NaN. */
+export function isInRange(value: number, range: NumberRange): boolean {
+  return value >= range.min && value <= range.max;
+}
