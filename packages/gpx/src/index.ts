@@ -1,0 +1,2 @@
+export { formatGpx, generateGpxChunks } from './generateGpxChunks';
+export type * from './GpxDocument';
