@@ -1,0 +1,3 @@
+export { getExternalDataDirectory } from './getExternalDataDirectory';
+export { listExternalRecordings } from './listExternalRecordings';
+export { readRecording } from './readRecording';
