@@ -13,7 +13,10 @@ export interface RecordingStatus {
 /** Delivers the phone's sensors as tracker events: mean-sea-level altitude, null for a missing value. */
 export interface SensorSource {
   /** Call once, after the consent screen: subscribing to a sensor can open a permission prompt. */
-  start(onEvents: (events: readonly SensorSourceEvent[]) => void): void;
+  start(
+    onEvents: (events: readonly SensorSourceEvent[]) => void,
+    onError: (error: unknown) => void,
+  ): void;
   stop(): void;
   /** Also called after each permission change, so that failed subscriptions are retried. */
   setSamplingMode(samplingMode: SamplingMode): void;
