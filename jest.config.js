@@ -4,6 +4,7 @@ const iosPreset = require('jest-expo/ios/jest-preset');
 /** Packages that are published as ES modules only, which Jest must transform. */
 const ES_MODULE_PACKAGES = [
   '@exodus/bytes',
+  '@mapbox',
   '@maplibre',
   '@shopify',
   'd3-[a-z]+',
@@ -12,6 +13,7 @@ const ES_MODULE_PACKAGES = [
   'geodesy',
   'internmap',
   'mobx',
+  'pbf',
   'saxen',
   'suncalc',
 ].join('|');

@@ -1,0 +1,51 @@
+import { setStringAsync } from 'expo-clipboard';
+import Constants from 'expo-constants';
+import { getRandomValues, randomUUID } from 'expo-crypto';
+import { getDocumentAsync } from 'expo-document-picker';
+import { getCalendars } from 'expo-localization';
+import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
+
+import { createDeviceState } from './createDeviceState';
+import type { BuildConfiguration, PickedFile, SystemServices } from './SystemServices';
+
+function readBuildConfiguration(): BuildConfiguration {
+  const extra: Partial<BuildConfiguration> = Constants.expoConfig?.extra ?? {};
+  return {
+    appVersion: Constants.expoConfig?.version ?? 'unknown',
+    relayUrl: extra.relayUrl ?? null,
+    tileUrls: extra.tileUrls ?? null,
+  };
+}
+
+async function pickFile(): Promise<PickedFile | null> {
+  // No type filter: many file providers report GPX as application/octet-stream.
+  const { assets } = await getDocumentAsync({ copyToCacheDirectory: true });
+  return assets?.[0] ?? null;
+}
+
+export function createDeviceSystemServices(): SystemServices {
+  return {
+    buildConfiguration: readBuildConfiguration(),
+    clock: {
+      getNowMs: () => Date.now(),
+      // Hermes caches the UTC offset, so the time zone comes from native code.
+      getTimeZone: () => getCalendars()[0].timeZone ?? 'UTC',
+    },
+    deviceState: createDeviceState(),
+    random: {
+      createUuid: randomUUID,
+      getRandomBytes: (byteCount) => getRandomValues(new Uint8Array(byteCount)),
+    },
+    sharing: {
+      shareFile: (uri, { mimeType, uti }) => shareAsync(uri, { mimeType, UTI: uti }),
+      shareText: async (message): Promise<void> => {
+        await Share.share({ message });
+      },
+      copyText: async (text): Promise<void> => {
+        await setStringAsync(text);
+      },
+    },
+    filePicker: { pickFile },
+  };
+}

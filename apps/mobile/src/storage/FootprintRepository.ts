@@ -1,0 +1,106 @@
+import type { RecordedFootprint, RecordedPoint } from '@hiking/tracker';
+
+import type { SqlDatabase, SqlValue } from '../platform/database/SqlDatabase';
+import type { RandomSource } from '../platform/system/SystemServices';
+import { createInsertSql } from './createInsertSql';
+import type { Footprint, TrackPoint } from './Footprint';
+import { normalizeName } from './normalizeName';
+import {
+  convertPointToRow,
+  convertRowToPoint,
+  TRACK_POINT_COLUMNS,
+  type TrackPointRow,
+} from './TrackPointRow';
+
+type FootprintRow = Omit<Footprint, 'usedBarometer'> & { usedBarometer: number };
+
+const SUMMARY_COLUMNS: readonly (keyof RecordedFootprint)[] = [
+  'date',
+  'utcOffsetMin',
+  'startedAt',
+  'endedAt',
+  'distanceM',
+  'ascentM',
+  'descentM',
+  'movingTimeMs',
+  'floorsClimbed',
+  'peakM',
+  'pointCount',
+  'segmentCount',
+  'usedBarometer',
+];
+
+const UPSERT_SUMMARY_SQL = `${createInsertSql('footprints', ['id', ...SUMMARY_COLUMNS])}
+  ON CONFLICT (id) DO UPDATE
+  SET ${SUMMARY_COLUMNS.map((column) => `${column} = excluded.${column}`).join()}`;
+
+const INSERT_POINT_SQL = createInsertSql('trackPoints', TRACK_POINT_COLUMNS);
+
+/** Footprints and their points. The caller opens the transaction around related writes. */
+export class FootprintRepository {
+  constructor(
+    private readonly database: SqlDatabase,
+    private readonly random: RandomSource,
+  ) {}
+
+  /** Returns summaries, newest first. `beforeDate` continues after the previous page. */
+  listFootprints(limit: number, beforeDate: string = '9999-12-31'): Footprint[] {
+    return this.selectFootprints('WHERE date < ? ORDER BY date DESC LIMIT ?', [beforeDate, limit]);
+  }
+
+  findById(id: string): Footprint | null {
+    return this.selectFootprints('WHERE id = ?', [id])[0] ?? null;
+  }
+
+  findByDate(date: string): Footprint | null {
+    return this.selectFootprints('WHERE date = ?', [date])[0] ?? null;
+  }
+
+  listPoints(footprintId: string, firstPointIndex: number = 0): TrackPoint[] {
+    const sql = `SELECT * FROM trackPoints
+      WHERE footprintId = ? AND pointIndex >= ? ORDER BY pointIndex`;
+    return this.database
+      .getAllSync<TrackPointRow>(sql, [footprintId, firstPointIndex])
+      .map(convertRowToPoint);
+  }
+
+  /** Creates or updates the footprint of `summary.date`, and returns its identifier. */
+  saveSummary(summary: RecordedFootprint): string {
+    const id = this.findByDate(summary.date)?.id ?? this.random.createUuid();
+    const row = { ...summary, usedBarometer: Number(summary.usedBarometer) };
+    this.database.runSync(UPSERT_SUMMARY_SQL, [
+      id,
+      ...SUMMARY_COLUMNS.map((column) => row[column]),
+    ]);
+    return id;
+  }
+
+  insertPoint(footprintId: string, point: RecordedPoint): void {
+    const row = convertPointToRow(footprintId, point);
+    this.database.runSync(
+      INSERT_POINT_SQL,
+      TRACK_POINT_COLUMNS.map((column) => row[column]),
+    );
+  }
+
+  shiftAltitudes(footprintId: string, firstPointIndex: number, deltaM: number): void {
+    this.database.runSync(
+      'UPDATE trackPoints SET altM = altM + ? WHERE footprintId = ? AND pointIndex >= ?',
+      [deltaM, footprintId, firstPointIndex],
+    );
+  }
+
+  renameFootprint(id: string, name: string): void {
+    this.database.runSync('UPDATE footprints SET name = ? WHERE id = ?', [normalizeName(name), id]);
+  }
+
+  deleteFootprint(id: string): void {
+    this.database.runSync('DELETE FROM footprints WHERE id = ?', [id]);
+  }
+
+  private selectFootprints(clauses: string, parameters: SqlValue[]): Footprint[] {
+    return this.database
+      .getAllSync<FootprintRow>(`SELECT * FROM footprints ${clauses}`, parameters)
+      .map((row) => ({ ...row, usedBarometer: row.usedBarometer === 1 }));
+  }
+}
