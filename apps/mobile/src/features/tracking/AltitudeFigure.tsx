@@ -1,0 +1,31 @@
+import { router } from 'expo-router';
+import { observer } from 'mobx-react-lite';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useServices } from '../../ServicesContext';
+import { Figure } from '../../ui/Figure';
+import { Text } from '../../ui/Text';
+import { Touchable } from '../../ui/Touchable';
+
+export const AltitudeFigure = observer(function AltitudeFigure(): ReactElement {
+  const { settings, time, tracking } = useServices();
+  const { altM, isAltitudeApproximate } = tracking.snapshot;
+  const label = altM !== null && isAltitudeApproximate ? 'Approximate altitude' : 'Altitude';
+  const value = settings.formatter.formatAltitude(altM);
+  return (
+    <Touchable
+      label={`${label}: ${value}`}
+      accessibilityHint="Opens today's chart"
+      onPress={() => router.push({ pathname: '/charts', params: { date: time.todayDate } })}
+      style={styles.figure}
+    >
+      <Text variant="callout" color="secondaryText">
+        {label}
+      </Text>
+      <Figure variant="hero" value={value} />
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({ figure: { flexGrow: 1, justifyContent: 'center' } });

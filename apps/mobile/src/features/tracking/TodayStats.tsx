@@ -1,0 +1,24 @@
+import { ZERO_TOTALS } from '@hiking/tracker';
+import { observer } from 'mobx-react-lite';
+import type { ReactElement } from 'react';
+
+import { useServices } from '../../ServicesContext';
+import { formatDuration } from '../../ui/formatTime';
+import { StatGrid } from '../../ui/StatGrid';
+
+export const TodayStats = observer(function TodayStats(): ReactElement {
+  const { settings, tracking } = useServices();
+  const { formatter } = settings;
+  const footprint = tracking.todayTotals;
+  const { ascentM, distanceM, movingTimeMs } = footprint ?? ZERO_TOTALS;
+  return (
+    <StatGrid
+      stats={[
+        { label: 'Ascent', value: formatter.formatAltitude(ascentM) },
+        { label: 'Distance', value: formatter.formatDistance(distanceM) },
+        { label: 'Peak', value: formatter.formatAltitude(footprint?.peakM ?? null) },
+        { label: 'Moving time', value: formatDuration(movingTimeMs) },
+      ]}
+    />
+  );
+});

@@ -1,0 +1,87 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { SPACING, type ColorName } from './theme';
+import { Touchable } from './Touchable';
+
+interface ListRowProps {
+  /** Also the accessible name. */
+  title: string;
+  subtitle?: string;
+  value?: string;
+  icon?: IconName;
+  color?: ColorName;
+  onPress?: () => void;
+  /** Controls at the end of the row, in place of the chevron. */
+  accessory?: ReactNode;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  value,
+  icon,
+  color,
+  onPress,
+  accessory,
+}: ListRowProps): ReactElement {
+  const content = (
+    <>
+      {icon && <Icon name={icon} color={color ?? 'accent'} />}
+      <View style={styles.texts}>
+        <Text color={color}>{title}</Text>
+        {subtitle !== undefined && (
+          <Text variant="caption" color="secondaryText">
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {value !== undefined && (
+        <Text color="secondaryText" style={styles.value}>
+          {value}
+        </Text>
+      )}
+      {onPress && !accessory && <Icon name="chevron-forward" size={18} color="secondaryText" />}
+    </>
+  );
+  return (
+    <View style={styles.row}>
+      {onPress ? (
+        <Touchable
+          label={title}
+          aria-valuetext={[value, subtitle].filter(Boolean).join(', ')}
+          onPress={() => onPress()}
+          style={styles.content}
+        >
+          {content}
+        </Touchable>
+      ) : (
+        <View style={styles.content}>{content}</View>
+      )}
+      {accessory && <View style={styles.accessory}>{accessory}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    minHeight: 52,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+  },
+  texts: { flex: 1, gap: 2 },
+  value: { maxWidth: '55%', textAlign: 'right' },
+  accessory: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginLeft: -SPACING.md,
+    paddingRight: SPACING.xs,
+  },
+});

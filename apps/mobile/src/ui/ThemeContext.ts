@@ -1,0 +1,9 @@
+import { createContext, use } from 'react';
+
+import { THEMES, type Theme } from './theme';
+
+export const ThemeContext = createContext<Theme>(THEMES.dark);
+
+export function useTheme(): Theme {
+  return use(ThemeContext);
+}
