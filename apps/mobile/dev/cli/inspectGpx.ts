@@ -1,0 +1,46 @@
+import { closeSync, fstatSync, openSync, readSync } from 'node:fs';
+import path from 'node:path';
+
+import { countGpxPoints, type GpxContent, readGpx } from '@hiking/gpx';
+
+const USAGE = 'Usage: npm run --silent inspect-gpx -- FILE...';
+
+async function readGpxFile(file: string): Promise<GpxContent> {
+  // npm runs scripts in the repository root, and sets INIT_CWD to the caller's directory.
+  const descriptor = openSync(path.resolve(process.env.INIT_CWD ?? '', file), 'r');
+  try {
+    return await readGpx({
+      sizeBytes: fstatSync(descriptor).size,
+      readBytes(offset, length) {
+        const bytes = new Uint8Array(length);
+        return bytes.subarray(0, readSync(descriptor, bytes, 0, length, offset));
+      },
+    });
+  } finally {
+    closeSync(descriptor);
+  }
+}
+
+/** Prints one JSON line per readable file, and returns the exit status. */
+async function inspectFiles(files: string[]): Promise<number> {
+  if (files.length === 0 || files.includes('--help')) {
+    console.error(USAGE);
+    return files.length === 0 ? 1 : 0;
+  }
+  let exitStatus = 0;
+  for (const file of files) {
+    try {
+      const content = await readGpxFile(file);
+      const names = [...content.tracks, ...content.routes].map(({ name }) => name);
+      console.log(JSON.stringify({ file, ...countGpxPoints(content), names }));
+    } catch (error) {
+      console.error(`${file}: ${error instanceof Error ? error.message : String(error)}`);
+      exitStatus = 1;
+    }
+  }
+  return exitStatus;
+}
+
+void inspectFiles(process.argv.slice(2)).then((exitStatus) => {
+  process.exitCode = exitStatus;
+});
