@@ -11,3 +11,8 @@ export const DEFAULT_TRACKER_CONFIGURATION: Readonly<TrackerConfiguration> = {
   isPositionDisplayed: false,
   isPositionShared: false,
 };
+
+export function isLocationAllowed(configuration: TrackerConfiguration): boolean {
+  const { locationAccess, isForeground } = configuration;
+  return locationAccess === 'always' || (locationAccess === 'foreground' && isForeground);
+}

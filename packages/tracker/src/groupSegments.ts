@@ -1,8 +1,9 @@
+import { HOUR_MS } from './durations';
 import { subtractTotals, ZERO_TOTALS } from './totals';
 import type { RecordedFootprint, RecordedPoint, Totals } from './TrackerOutput';
 
 /** Longer than a lunch break, shorter than the time between a morning and an evening walk. */
-const GROUP_GAP_MS = 2 * 60 * 60_000;
+const GROUP_GAP_MS = 2 * HOUR_MS;
 
 /** A run of segments without a vehicle ride or a long gap. Screens call it a walk. */
 export interface SegmentGroup {

@@ -13,3 +13,4 @@ export {
 } from './ranges';
 export { addTotals, subtractTotals, ZERO_TOTALS } from './totals';
 export { groupSegments, type SegmentGroup } from './groupSegments';
+export { createTracker } from './createTracker';

@@ -15,3 +15,9 @@ export const STATIONARY_TIMEOUT_RANGE_MIN: NumberRange = { min: 1, max: 60 };
 export function isInRange(value: number, range: NumberRange): boolean {
   return value >= range.min && value <= range.max;
 }
+
+export function assertInRange(name: string, value: number, range: NumberRange): void {
+  if (!isInRange(value, range)) {
+    throw new RangeError(`${name} must be in [${range.min}, ${range.max}], got ${value}`);
+  }
+}

@@ -1,0 +1,85 @@
+import { createAltitudeFusion, type AltitudeFusion } from './altitude/altitudeFusion';
+import type { Clock } from './clock';
+import { DEFAULT_TRACKER_CONFIGURATION } from './configuration';
+import { createSignalMonitor, type SignalMonitor } from './indoor/signalLoss';
+import { createMotionDetection, type MotionDetection } from './motion/motionDetection';
+import { createSpeedEstimation, type SpeedEstimation } from './motion/speedEstimation';
+import { createVehicleDetection, type VehicleDetection } from './motion/vehicleDetection';
+import { createFixValidation, type FixValidation } from './position/fixValidation';
+import { createPath, type Path } from './position/path';
+import { createRecorder, type Recorder } from './recording/Recorder';
+import type { Sample } from './recording/Sample';
+import type { Activity, TrackerConfiguration } from './TrackerEvent';
+import type { RecordedFootprint, TrackerOutput } from './TrackerOutput';
+import type { Fix, TrackingState } from './TrackerSnapshot';
+
+/** Increment on any change to the shape or meaning of `TrackerState`. */
+const STATE_VERSION = 1;
+
+/** Plain JSON data of bounded size: no NaN, Infinity or undefined. */
+export interface TrackerState {
+  version: number;
+  configuration: TrackerConfiguration;
+  clock: Clock;
+  trackingState: TrackingState;
+  /** `unknown` also stands for a report of low confidence and for no motion access. */
+  activity: Activity;
+  /** Null when there was no motion since the tracker last stopped logging. */
+  lastMotionAt: number | null;
+  lastOutputAt: number;
+  lastFix: Fix | null;
+  fixValidation: FixValidation;
+  path: Path;
+  speed: SpeedEstimation;
+  motion: MotionDetection;
+  vehicle: VehicleDetection;
+  altitude: AltitudeFusion;
+  signal: SignalMonitor;
+  sampleBuffer: Sample[];
+  recorder: Recorder;
+}
+
+/** What the rules share while they process one event. */
+export interface EventContext {
+  state: TrackerState;
+  outputs: TrackerOutput[];
+  findFootprint: (date: string) => RecordedFootprint | null;
+}
+
+export function createTrackerState(): TrackerState {
+  return {
+    version: STATE_VERSION,
+    configuration: DEFAULT_TRACKER_CONFIGURATION,
+    clock: { now: 0, offsetMs: 0 },
+    trackingState: 'resting',
+    activity: 'unknown',
+    lastMotionAt: null,
+    lastOutputAt: 0,
+    lastFix: null,
+    fixValidation: createFixValidation(),
+    path: createPath(),
+    speed: createSpeedEstimation(),
+    motion: createMotionDetection(),
+    vehicle: createVehicleDetection(),
+    altitude: createAltitudeFusion(),
+    signal: createSignalMonitor(0),
+    sampleBuffer: [],
+    recorder: createRecorder(),
+  };
+}
+
+/**
+ * A state that is unreadable or of another version must not stop recording. The tracker then starts
+ * afresh, continues the stored footprint, and keeps only the user's Pause.
+ */
+export function restoreTrackerState(serializedState: string): TrackerState {
+  let storedState: TrackerState | null;
+  try {
+    storedState = JSON.parse(serializedState) as TrackerState | null;
+  } catch {
+    storedState = null;
+  }
+  if (storedState?.version === STATE_VERSION) return storedState;
+  const trackingState = storedState?.trackingState === 'paused' ? 'paused' : 'resting';
+  return { ...createTrackerState(), trackingState };
+}

@@ -1,0 +1,95 @@
+import { MAX_GAP_MS, SECOND_MS } from '../durations';
+import { isInRange, type NumberRange } from '../ranges';
+import type { LocationEvent } from '../TrackerEvent';
+import {
+  getFusedAltM,
+  getLiveBarometer,
+  NO_ALTITUDE_CHANGE,
+  reinitializeOffset,
+  type AltitudeChange,
+  type AltitudeFusion,
+} from './altitudeFusion';
+import { createGpsAltitudeFilter, filterGpsAltitude, type GpsAltitude } from './gpsAltitudeFilter';
+import { correctOffset } from './offsetCorrection';
+import { updateTemperatureScale } from './temperatureScale';
+
+/** From below the Dead Sea to above an airliner. */
+const GPS_ALTITUDE_RANGE_M: NumberRange = { min: -1000, max: 15_000 };
+const V_ACC_RANGE_M: NumberRange = { min: 0.01, max: 10_000 };
+/** Assumed for receivers that report no vertical accuracy. */
+const DEFAULT_V_ACC_M = 20;
+/** After a suspension, the first fix can precede the first pressure sample by this time. */
+const BAROMETER_START_DELAY_MS = 3 * SECOND_MS;
+
+interface FixContext {
+  isAtRest: boolean;
+  isIndoors: boolean;
+}
+
+/** Returns null when `event` has no valid altitude. */
+export function parseGpsAltitude(event: LocationEvent, measuredAt: number): GpsAltitude | null {
+  const { gpsAltM } = event;
+  const vAccM = event.vAccM ?? DEFAULT_V_ACC_M;
+  return gpsAltM !== null &&
+    isInRange(gpsAltM, GPS_ALTITUDE_RANGE_M) &&
+    isInRange(vAccM, V_ACC_RANGE_M)
+    ? { altM: gpsAltM, vAccM, measuredAt }
+    : null;
+}
+
+/** Corrects the offset of a live barometer. Otherwise GPS moves the relative altitude itself. */
+export function fuseGpsAltitude(
+  fusion: AltitudeFusion,
+  measurement: GpsAltitude,
+  { isAtRest, isIndoors }: FixContext,
+): AltitudeChange {
+  const { measuredAt } = measurement;
+  const gps = (fusion.gps ??= createGpsAltitudeFilter(measurement));
+  const previousAltM = gps.altM;
+  const isGap = measuredAt - gps.lastMeasurement.measuredAt > MAX_GAP_MS;
+  const verdict = filterGpsAltitude(gps, measurement);
+  if (verdict === 'rejected') return NO_ALTITUDE_CHANGE;
+
+  const barometer = getLiveBarometer(fusion, measuredAt);
+  if (barometer) {
+    // Indoors, a fix is still better than the standard atmosphere.
+    if (isIndoors && fusion.correction.initializationWeight !== 0) return NO_ALTITUDE_CHANGE;
+    if (isAtRest) fusion.temperatureScale.fit = null;
+    else updateTemperatureScale(fusion.temperatureScale, barometer.heightM, measurement);
+    return { climbM: 0, isReinitialized: false, correctionM: stepOffset(fusion, measurement) };
+  }
+  if (!detectBarometerOutage(fusion, measuredAt, isAtRest)) return NO_ALTITUDE_CHANGE;
+
+  fusion.source = 'gps';
+  const climbM = verdict === 'restarted' ? 0 : gps.altM - previousAltM;
+  fusion.relativeAltM += climbM;
+  if (fusion.outage) fusion.outage.climbM += climbM;
+  const isReinitialized = verdict === 'restarted' && reinitializeOffset(fusion, measuredAt);
+  return {
+    climbM,
+    // Without a gap, the restart shows that the altitudes recorded so far were wrong.
+    isReinitialized: isReinitialized && isGap,
+    correctionM: stepOffset(fusion, { ...measurement, altM: gps.altM }),
+  };
+}
+
+function detectBarometerOutage(
+  fusion: AltitudeFusion,
+  measuredAt: number,
+  isAtRest: boolean,
+): boolean {
+  if (!fusion.barometer || fusion.source === 'gps') return true;
+  // Pressure samples are sparse at rest, and a late fix can be older than the last one.
+  if (isAtRest || measuredAt < fusion.barometer.measuredAt) return false;
+  fusion.outage ??= { startedAt: measuredAt, climbM: 0 };
+  return measuredAt - fusion.outage.startedAt >= BAROMETER_START_DELAY_MS;
+}
+
+/** Returns the correction of the altitudes that are already recorded. */
+function stepOffset(fusion: AltitudeFusion, { altM, vAccM, measuredAt }: GpsAltitude): number {
+  const errorM = altM - (getFusedAltM(fusion) ?? 0);
+  const step = correctOffset(fusion.correction, errorM, vAccM, measuredAt);
+  if (!step) return 0;
+  fusion.offsetM = (fusion.offsetM ?? 0) + step.deltaM;
+  return step.isInitialization ? step.deltaM : 0;
+}

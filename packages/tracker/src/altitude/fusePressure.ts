@@ -1,0 +1,56 @@
+import { HOUR_MS, MAX_GAP_MS } from '../durations';
+import {
+  NO_ALTITUDE_CHANGE,
+  reinitializeOffset,
+  type AltitudeChange,
+  type AltitudeFusion,
+} from './altitudeFusion';
+import { createPressureFilter, filterPressure } from './pressureFilter';
+import { absorbWeatherM } from './weatherHold';
+
+/** A resting phone samples the pressure every 15 to 30 min. In a longer gap it may have moved. */
+const MAX_RESTING_GAP_MS = HOUR_MS;
+
+/** Moves the relative altitude by the barometric height change. */
+export function fusePressure(
+  fusion: AltitudeFusion,
+  pressureHPa: number,
+  measuredAt: number,
+  isAtRest: boolean,
+): AltitudeChange {
+  const { barometer, outage, source, weatherHold } = fusion;
+  fusion.source = 'barometer';
+  fusion.outage = null;
+  if (!barometer) return startBarometer(fusion, pressureHPa, measuredAt);
+
+  const intervalMs = measuredAt - barometer.measuredAt;
+  const isGap = intervalMs > MAX_GAP_MS;
+  const scaledM =
+    filterPressure(barometer, pressureHPa, measuredAt) * fusion.temperatureScale.scale;
+  // The barometer overrules GPS after a short outage. After a long one, it includes the weather.
+  const changeM = isGap && source === 'gps' ? 0 : scaledM - (outage?.climbM ?? 0);
+
+  if (!isAtRest) weatherHold.residualM = 0;
+  const weatherM = isAtRest ? absorbWeatherM(weatherHold, changeM, measuredAt, intervalMs) : 0;
+  const climbM = changeM - (weatherM ?? 0);
+  fusion.relativeAltM += climbM;
+
+  const isOffsetLost = weatherM === null || (isAtRest ? intervalMs > MAX_RESTING_GAP_MS : isGap);
+  return {
+    climbM: isGap ? 0 : climbM,
+    isReinitialized: isOffsetLost && reinitializeOffset(fusion, measuredAt),
+    correctionM: 0,
+  };
+}
+
+function startBarometer(
+  fusion: AltitudeFusion,
+  pressureHPa: number,
+  measuredAt: number,
+): AltitudeChange {
+  fusion.barometer = createPressureFilter(pressureHPa, measuredAt);
+  if (fusion.offsetM !== null) return NO_ALTITUDE_CHANGE;
+  // The standard atmosphere gives the altitude until a fix arrives.
+  fusion.offsetM = fusion.barometer.heightM;
+  return { ...NO_ALTITUDE_CHANGE, correctionM: fusion.offsetM };
+}

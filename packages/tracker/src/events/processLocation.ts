@@ -1,0 +1,62 @@
+import { NO_ALTITUDE_CHANGE } from '../altitude/altitudeFusion';
+import { fuseGpsAltitude, parseGpsAltitude } from '../altitude/fuseGpsAltitude';
+import { monitorFix } from '../indoor/signalLoss';
+import { createMotionDetection, detectHorizontalMotion } from '../motion/motionDetection';
+import { createSpeedEstimation, estimateSpeedMps } from '../motion/speedEstimation';
+import { detectVehicleFromSpeed, exceedsPedestrianSpeed } from '../motion/vehicleDetection';
+import { parseFix, validateFix } from '../position/fixValidation';
+import { USABLE_H_ACC_M, type MeasuredFix } from '../position/MeasuredFix';
+import { createPath, extendPath } from '../position/path';
+import { endSegment } from '../recording/Recorder';
+import type { Movement } from '../recording/Sample';
+import { isAtRest } from '../stateMachine';
+import type { LocationEvent } from '../TrackerEvent';
+import type { EventContext, TrackerState } from '../TrackerState';
+import { applyAltitudeChange } from './applyAltitudeChange';
+
+/** Returns the movement since the previous fix, or null when the fix is not usable. */
+export function processLocation(context: EventContext, event: LocationEvent): Movement | null {
+  const { state } = context;
+  const { now, offsetMs } = state.clock;
+  const fix = parseFix(event, event.t + offsetMs);
+  if (!fix) return null;
+  const verdict = validateFix(state.fixValidation, fix, now);
+  if (verdict === 'rejected') return null;
+  if (verdict === 'jumped') discardPositionHistory(state);
+
+  const { lat, lon, hAccM, speedMps } = fix;
+  state.lastFix = { t: event.t, receivedAt: now - offsetMs, lat, lon, hAccM, speedMps };
+  monitorFix(state.signal, fix, now);
+  if (hAccM > USABLE_H_ACC_M) return null;
+
+  detectMotion(state, fix);
+  const gpsAltitude = parseGpsAltitude(event, fix.measuredAt);
+  const isIndoors = state.signal.loss?.isOutdoors === false;
+  const change = gpsAltitude
+    ? fuseGpsAltitude(state.altitude, gpsAltitude, { isAtRest: isAtRest(state), isIndoors })
+    : NO_ALTITUDE_CHANGE;
+  applyAltitudeChange(context, change);
+  return { distanceM: extendPath(state.path, fix), climbM: change.climbM, floorChange: 0 };
+}
+
+function discardPositionHistory(state: TrackerState): void {
+  state.path = createPath();
+  state.speed = createSpeedEstimation();
+  state.motion = createMotionDetection();
+  state.sampleBuffer = [];
+  endSegment(state.recorder, 'positionJump');
+}
+
+function detectMotion(state: TrackerState, fix: MeasuredFix): void {
+  const { activity, vehicle } = state;
+  const speedMps = estimateSpeedMps(state.speed, fix);
+  detectVehicleFromSpeed(vehicle, activity, speedMps, fix.measuredAt);
+  if (detectHorizontalMotion(state.motion, fix, speedMps) && activity === 'unknown') {
+    state.lastMotionAt = state.clock.now;
+  }
+  // Only the walk away from the vehicle may be credited when the ride ends.
+  if (vehicle.isInVehicle && exceedsPedestrianSpeed(speedMps)) {
+    state.path = createPath();
+    state.sampleBuffer = [];
+  }
+}

@@ -1,0 +1,97 @@
+import { MINUTE_MS } from '../durations';
+import { estimateDistanceM } from '../geodesy';
+import { GOOD_H_ACC_M, USABLE_H_ACC_M, type MeasuredFix } from '../position/MeasuredFix';
+import type { Position } from '../TrackerSnapshot';
+import { createFloorEstimate, updateFloor, type FloorEstimate } from './floors';
+
+/** The signal is lost after `SIGNAL_TIMEOUT_MS` without a fix of this accuracy. */
+const SIGNAL_H_ACC_M = 50;
+const SIGNAL_TIMEOUT_MS = MINUTE_MS;
+const RECOVERY_FIX_COUNT = 3;
+/** Larger than nearly every building. */
+const MAX_INDOOR_TRAVEL_M = 300;
+/** About 30 floors. People take the elevator for more. */
+const MAX_INDOOR_WALKED_CLIMB_M = 90;
+/** A larger height change between two pressure samples is an elevator ride. */
+const MAX_WALKED_STEP_M = 0.6;
+
+/** A period without GPS signal: a building, or else a forest or a gorge. */
+interface SignalLoss {
+  entryPosition: Position | null;
+  walkedClimbM: number;
+  /** The distance or the climb is too large for a building. */
+  isOutdoors: boolean;
+  /** Null outdoors and without a barometer. */
+  floorEstimate: FloorEstimate | null;
+}
+
+export interface SignalMonitor {
+  lastSignalAt: number;
+  goodFixCount: number;
+  /** The height above the last good fix. By the timeout, most people are already upstairs. */
+  climbSinceGoodFixM: number;
+  loss: SignalLoss | null;
+}
+
+export function createSignalMonitor(now: number): SignalMonitor {
+  return { lastSignalAt: now, goodFixCount: 0, climbSinceGoodFixM: 0, loss: null };
+}
+
+export function monitorFix(monitor: SignalMonitor, fix: MeasuredFix, now: number): void {
+  if (fix.hAccM <= SIGNAL_H_ACC_M) monitor.lastSignalAt = now;
+  if (fix.hAccM <= GOOD_H_ACC_M) {
+    monitor.goodFixCount += 1;
+    monitor.climbSinceGoodFixM = 0;
+    if (monitor.goodFixCount >= RECOVERY_FIX_COUNT) monitor.loss = null;
+  } else {
+    monitor.goodFixCount = 0;
+  }
+
+  const { loss } = monitor;
+  if (!loss || fix.hAccM > USABLE_H_ACC_M) return;
+  loss.entryPosition ??= fix;
+  if (estimateDistanceM(loss.entryPosition, fix) > MAX_INDOOR_TRAVEL_M) markOutdoors(loss);
+}
+
+/** Takes a barometric height change. Returns the change of the settled floor. */
+export function monitorClimb(
+  monitor: SignalMonitor,
+  climbM: number,
+  floorHeightM: number,
+  now: number,
+): number {
+  monitor.climbSinceGoodFixM += climbM;
+  const { loss } = monitor;
+  if (!loss || loss.isOutdoors) return 0;
+  if (!loss.floorEstimate) {
+    loss.floorEstimate = createFloorEstimate(monitor.climbSinceGoodFixM, floorHeightM, now);
+    return 0;
+  }
+
+  if (Math.abs(climbM) <= MAX_WALKED_STEP_M) loss.walkedClimbM += climbM;
+  if (Math.abs(loss.walkedClimbM) > MAX_INDOOR_WALKED_CLIMB_M) {
+    markOutdoors(loss);
+    return 0;
+  }
+  return updateFloor(loss.floorEstimate, climbM, floorHeightM, now);
+}
+
+export function detectSignalLoss(
+  monitor: SignalMonitor,
+  position: Position | null,
+  now: number,
+): void {
+  if (monitor.loss || now - monitor.lastSignalAt < SIGNAL_TIMEOUT_MS) return;
+  monitor.goodFixCount = 0;
+  monitor.loss = {
+    entryPosition: position,
+    walkedClimbM: 0,
+    isOutdoors: false,
+    floorEstimate: null,
+  };
+}
+
+function markOutdoors(loss: SignalLoss): void {
+  loss.isOutdoors = true;
+  loss.floorEstimate = null;
+}

@@ -1,0 +1,33 @@
+import { SECOND_MS } from '../durations';
+import { estimateDistanceM } from '../geodesy';
+import type { MeasuredFix } from '../position/MeasuredFix';
+
+/** Over a shorter time, a position correction would look like a high speed. */
+const MIN_BASELINE_MS = 4 * SECOND_MS;
+
+export interface SpeedEstimation {
+  anchor: MeasuredFix | null;
+  derivedSpeedMps: number;
+}
+
+export function createSpeedEstimation(): SpeedEstimation {
+  return { anchor: null, derivedSpeedMps: 0 };
+}
+
+/** Returns the reported speed, or else the speed of the last displacement beyond the fix errors. */
+export function estimateSpeedMps(estimation: SpeedEstimation, fix: MeasuredFix): number {
+  const anchor = (estimation.anchor ??= fix);
+  const baselineMs = fix.measuredAt - anchor.measuredAt;
+  if (baselineMs >= MIN_BASELINE_MS) {
+    const distanceM = estimateDistanceM(anchor, fix);
+    const uncertaintyM = anchor.hAccM + fix.hAccM;
+    if (distanceM > uncertaintyM) {
+      estimation.derivedSpeedMps = (distanceM * SECOND_MS) / baselineMs;
+      estimation.anchor = fix;
+    } else {
+      const maxSpeedMps = (uncertaintyM * SECOND_MS) / baselineMs;
+      estimation.derivedSpeedMps = Math.min(estimation.derivedSpeedMps, maxSpeedMps);
+    }
+  }
+  return fix.speedMps ?? estimation.derivedSpeedMps;
+}

@@ -1,0 +1,31 @@
+import { SECOND_MS } from '../durations';
+import type { Sample } from './Sample';
+
+/** Covers the lag of activity detection and of the speed rule. */
+const BUFFER_DURATION_MS = 90 * SECOND_MS;
+/** Samples within one interval are merged, which bounds the size of the state. */
+const BUFFER_INTERVAL_MS = 3 * SECOND_MS;
+
+/** Keeps the recent samples that are not recorded, in case they turn out to be movement. */
+export function bufferSample(buffer: Sample[], sample: Sample): void {
+  while (buffer[0] && sample.t - buffer[0].t > BUFFER_DURATION_MS) buffer.shift();
+
+  const last = buffer[buffer.length - 1];
+  const secondLast = buffer[buffer.length - 2];
+  const isFirstPosition = last?.position && !secondLast?.position;
+  if (!last || !secondLast || isFirstPosition || last.t - secondLast.t >= BUFFER_INTERVAL_MS) {
+    buffer.push(sample);
+    return;
+  }
+  buffer[buffer.length - 1] = {
+    ...(sample.position || !last.position ? sample : last),
+    distanceM: last.distanceM + sample.distanceM,
+    climbM: last.climbM + sample.climbM,
+    floorChange: last.floorChange + sample.floorChange,
+  };
+}
+
+/** Empties `buffer` and returns its samples that are still recent at the time `t`. */
+export function drainSamples(buffer: Sample[], t: number): Sample[] {
+  return buffer.splice(0).filter((sample) => t - sample.t <= BUFFER_DURATION_MS);
+}
