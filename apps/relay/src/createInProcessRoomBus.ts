@@ -1,0 +1,15 @@
+import type { FrameListener, RoomBus } from './RoomBus';
+
+/** The bus of a relay that runs as a single process. */
+export function createInProcessRoomBus(): RoomBus {
+  const listenersByChannel = new Map<string, FrameListener>();
+  return {
+    isAvailable: true,
+    subscribe(channel, listener) {
+      listenersByChannel.set(channel, listener);
+      return () => listenersByChannel.delete(channel);
+    },
+    publish: (frame) => listenersByChannel.get(frame.channel)?.(frame),
+    close: () => Promise.resolve(),
+  };
+}
