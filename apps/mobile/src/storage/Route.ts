@@ -1,0 +1,35 @@
+import type { Position } from '@hiking/tracker';
+
+export interface RoutePoint extends Position {
+  altM: number | null;
+}
+
+export type RouteSegments = readonly (readonly RoutePoint[])[];
+
+export interface RouteTotals {
+  distanceM: number;
+  /** Null when no point has an altitude. */
+  ascentM: number | null;
+  descentM: number | null;
+}
+
+/** The summary of an imported route. */
+export interface Route extends RouteTotals {
+  /** UUID. */
+  id: string;
+  name: string;
+  importedAt: number;
+}
+
+type SerializedPoint = [lat: number, lon: number, altM: number | null];
+
+export function serializeSegments(segments: RouteSegments): string {
+  return JSON.stringify(
+    segments.map((points) => points.map(({ lat, lon, altM }): SerializedPoint => [lat, lon, altM])),
+  );
+}
+
+export function parseSegments(json: string): RouteSegments {
+  const segments = JSON.parse(json) as SerializedPoint[][];
+  return segments.map((points) => points.map(([lat, lon, altM]) => ({ lat, lon, altM })));
+}

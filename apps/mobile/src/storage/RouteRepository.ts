@@ -1,0 +1,56 @@
+import type { SqlDatabase } from '../platform/database/SqlDatabase';
+import { createInsertSql } from './createInsertSql';
+import { parseSegments, type Route, type RouteSegments, serializeSegments } from './Route';
+
+const SUMMARY_COLUMNS: readonly (keyof Route)[] = [
+  'id',
+  'name',
+  'importedAt',
+  'distanceM',
+  'ascentM',
+  'descentM',
+];
+
+/** Imported routes. The caller opens the transaction around related writes. */
+export class RouteRepository {
+  constructor(private readonly database: SqlDatabase) {}
+
+  /** Returns summaries, newest first. The routes of one file keep their order. */
+  listRoutes(): Route[] {
+    const sql = `SELECT ${SUMMARY_COLUMNS.join()} FROM routes ORDER BY importedAt DESC, rowid`;
+    return this.database.getAllSync<Route>(sql, []);
+  }
+
+  loadSegments(id: string): RouteSegments {
+    const sql = 'SELECT segmentsJson FROM routes WHERE id = ?';
+    const [row] = this.database.getAllSync<{ segmentsJson: string }>(sql, [id]);
+    return row ? parseSegments(row.segmentsJson) : [];
+  }
+
+  /**
+   * Inserts `route`, unless a route with the same identifier or the same points exists. Returns the
+   * identifier of the stored route.
+   */
+  mergeRoute(route: Route, segments: RouteSegments): string {
+    const segmentsJson = serializeSegments(segments);
+    const [duplicate] = this.database.getAllSync<{ id: string }>(
+      'SELECT id FROM routes WHERE id = ? OR (distanceM = ? AND segmentsJson = ?)',
+      [route.id, route.distanceM, segmentsJson],
+    );
+    if (duplicate) return duplicate.id;
+
+    this.database.runSync(createInsertSql('routes', [...SUMMARY_COLUMNS, 'segmentsJson']), [
+      ...SUMMARY_COLUMNS.map((column) => route[column]),
+      segmentsJson,
+    ]);
+    return route.id;
+  }
+
+  renameRoute(id: string, name: string): void {
+    this.database.runSync('UPDATE routes SET name = ? WHERE id = ?', [name, id]);
+  }
+
+  deleteRoute(id: string): void {
+    this.database.runSync('DELETE FROM routes WHERE id = ?', [id]);
+  }
+}
