@@ -4,7 +4,12 @@ export type * from './TrackerOutput';
 export type * from './TrackerSnapshot';
 export { DEFAULT_TRACKER_CONFIGURATION } from './configuration';
 export { convertPressureToAltitudeM } from './convertPressureToAltitudeM';
-export { computeBearingDeg, computeDistanceM, normalizeLongitude } from './geodesy';
+export {
+  computeBearingDeg,
+  computeDistanceM,
+  estimateDistanceM,
+  normalizeLongitude,
+} from './geodesy';
 export {
   CALIBRATION_ALTITUDE_RANGE_M,
   FLOOR_HEIGHT_RANGE_M,

@@ -21,6 +21,8 @@ export interface AltitudeFusion {
   gps: GpsAltitudeFilter | null;
   /** Set while fixes arrive without pressure. `climbM` is what GPS contributed meanwhile. */
   outage: { startedAt: number; climbM: number } | null;
+  /** What happened since the last pressure sample, which can be hours old on a resting phone. */
+  sincePressure: { motionMs: number; isInterrupted: boolean };
   correction: OffsetCorrection;
   temperatureScale: TemperatureScale;
   weatherHold: WeatherHold;
@@ -49,6 +51,7 @@ export function createAltitudeFusion(): AltitudeFusion {
     barometer: null,
     gps: null,
     outage: null,
+    sincePressure: { motionMs: 0, isInterrupted: false },
     correction: createOffsetCorrection(),
     temperatureScale: createTemperatureScale(),
     weatherHold: createWeatherHold(),

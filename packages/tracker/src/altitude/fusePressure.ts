@@ -1,4 +1,4 @@
-import { HOUR_MS, MAX_GAP_MS } from '../durations';
+import { HOUR_MS, MAX_GAP_MS, MINUTE_MS } from '../durations';
 import {
   NO_ALTITUDE_CHANGE,
   reinitializeOffset,
@@ -10,21 +10,25 @@ import { absorbWeatherM } from './weatherHold';
 
 /** A resting phone samples the pressure every 15 to 30 min. In a longer gap it may have moved. */
 const MAX_RESTING_GAP_MS = HOUR_MS;
+/** The first sample after a rest follows the activity event within this time. */
+const MAX_WAKE_UP_MS = MINUTE_MS;
 
 /** Moves the relative altitude by the barometric height change. */
 export function fusePressure(
   fusion: AltitudeFusion,
   pressureHPa: number,
   measuredAt: number,
-  isAtRest: boolean,
 ): AltitudeChange {
   const { barometer, outage, source, weatherHold } = fusion;
+  const { motionMs, isInterrupted } = fusion.sincePressure;
+  fusion.sincePressure = { motionMs: 0, isInterrupted: false };
   fusion.source = 'barometer';
   fusion.outage = null;
   if (!barometer) return startBarometer(fusion, pressureHPa, measuredAt);
 
   const intervalMs = measuredAt - barometer.measuredAt;
   const isGap = intervalMs > MAX_GAP_MS;
+  const isAtRest = motionMs < Math.min(intervalMs / 2, MAX_WAKE_UP_MS);
   const scaledM =
     filterPressure(barometer, pressureHPa, measuredAt) * fusion.temperatureScale.scale;
   // The barometer overrules GPS after a short outage. After a long one, it includes the weather.
@@ -37,7 +41,7 @@ export function fusePressure(
 
   const isOffsetLost = weatherM === null || (isAtRest ? intervalMs > MAX_RESTING_GAP_MS : isGap);
   return {
-    climbM: isGap ? 0 : climbM,
+    climbM: isGap || isInterrupted ? 0 : climbM,
     isReinitialized: isOffsetLost && reinitializeOffset(fusion, measuredAt),
     correctionM: 0,
   };

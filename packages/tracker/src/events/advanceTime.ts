@@ -4,7 +4,7 @@ import { createSignalMonitor } from '../indoor/signalLoss';
 import { isSelfPropelled } from '../motion/motionDetection';
 import { createPath } from '../position/path';
 import { endSegment } from '../recording/Recorder';
-import { isLogging } from '../stateMachine';
+import { isAtRest, isLogging } from '../stateMachine';
 import type { TrackerEvent } from '../TrackerEvent';
 import type { TrackerState } from '../TrackerState';
 
@@ -17,11 +17,13 @@ const MAX_CONTINUED_SUSPENSION_MS = 30 * MINUTE_MS;
 export function advanceTime(state: TrackerState, event: TrackerEvent): void {
   const { clock } = state;
   const previousNow = clock.now;
+  const wasAtRest = isAtRest(state);
   if (advanceClock(clock, event)) {
     state.sampleBuffer = [];
     endSegment(state.recorder, 'clockChange');
   }
 
+  if (!wasAtRest) state.altitude.sincePressure.motionMs += clock.now - previousNow;
   if (previousNow === 0) state.fixValidation.runStartedAt = clock.now;
   if (clock.now - previousNow > SUSPENSION_MS && isLogging(state)) {
     state.signal.lastSignalAt = clock.now;

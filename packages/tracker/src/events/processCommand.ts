@@ -67,7 +67,7 @@ function applyFloorCalibration({ state, outputs }: EventContext, floor: number):
 
 function discardFootprint(state: TrackerState, date: string): void {
   if (state.recorder.footprint?.date !== date) return;
-  state.recorder = createRecorder();
+  state.recorder = { ...createRecorder(), segmentStartReason: state.recorder.segmentStartReason };
   state.sampleBuffer = [];
 }
 

@@ -77,6 +77,8 @@ function beginInterruption(state: TrackerState, reason: 'pause' | 'vehicle'): vo
 
 function endInterruption(state: TrackerState): void {
   state.path = createPath();
+  state.altitude.gps = null;
+  state.altitude.sincePressure.isInterrupted = true;
   if (reinitializeOffset(state.altitude, state.clock.now)) state.recorder.correctableRange = null;
 }
 

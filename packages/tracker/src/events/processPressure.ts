@@ -3,7 +3,6 @@ import { monitorClimb } from '../indoor/signalLoss';
 import { detectVerticalMotion } from '../motion/motionDetection';
 import { isInRange, type NumberRange } from '../ranges';
 import type { Movement } from '../recording/Sample';
-import { isAtRest } from '../stateMachine';
 import type { PressureEvent } from '../TrackerEvent';
 import type { EventContext } from '../TrackerState';
 import { applyAltitudeChange } from './applyAltitudeChange';
@@ -24,7 +23,7 @@ export function processPressure(context: EventContext, event: PressureEvent): Mo
     return null;
   }
 
-  const change = fusePressure(altitude, event.pressureHPa, measuredAt, isAtRest(state));
+  const change = fusePressure(altitude, event.pressureHPa, measuredAt);
   if (change.isReinitialized) state.sampleBuffer = [];
   applyAltitudeChange(context, change);
 

@@ -1,0 +1,79 @@
+import { DEFAULT_START, drawRealisticNoise } from '@hiking/simulator';
+
+import { computeDistanceM } from '../src';
+import { expectNear } from './expectNear';
+import { drive, getSegmentStartReasons, replayLegs, rest, walk } from './scenarios';
+
+const NO_MOTION_ACCESS = { hasMotionActivity: false };
+
+it('rests at once when the activity is automotive', () => {
+  const { snapshot } = replayLegs([walk(100), drive(20)]);
+
+  expect(snapshot).toMatchObject({ trackingState: 'resting', isInVehicle: true });
+});
+
+it.each([0, 45])('ends the track at the car when the activity lags by %i s', (activityDelayS) => {
+  const { points, totals } = replayLegs([walk(260), drive(6000, { speedMps: 10 })], {
+    activityDelayS,
+  });
+
+  expect(computeDistanceM(DEFAULT_START, points.at(-1))).toBeLessThan(261);
+  expectNear(totals.distanceM, 260, 5);
+});
+
+it('keeps the position and the altitude live during a drive', () => {
+  const { snapshot } = replayLegs([drive(4000, { climbM: 100 })]);
+
+  expectNear(computeDistanceM(DEFAULT_START, snapshot.lastFix), 4000, 10);
+  expectNear(snapshot.altM, 968, 3);
+});
+
+it.each([true, false])(
+  'records the walks around a drive with hasMotionActivity %s',
+  (hasMotionActivity) => {
+    const legs = [walk(500), drive(8000, { climbM: 300 }), rest(30), walk(500)];
+
+    const { points, totals } = replayLegs(legs, { hasMotionActivity });
+
+    expect(getSegmentStartReasons(points)).toEqual(['footprintStart', 'vehicle']);
+    expectNear(totals.distanceM, 1000, 20);
+    expect(totals.ascentM).toBe(0);
+  },
+);
+
+it('adds no ascent for a short drive during which the app was suspended', () => {
+  const { totals } = replayInBackground([walk(100), drive(3000, { climbM: 200 }), walk(100)]);
+
+  expect(totals.ascentM).toBe(0);
+});
+
+it('does not end a ride at a traffic light without activity data', () => {
+  const legs = [drive(3000), rest(90), drive(300, { speedMps: 6 }), drive(3000)];
+
+  expect(replayLegs(legs, NO_MOTION_ACCESS).points).toEqual([]);
+});
+
+it('records a bicycle ride at 25 km/h without activity data', () => {
+  const { totals } = replayLegs([{ type: 'cycle', distanceM: 10_000 }], {
+    ...NO_MOTION_ACCESS,
+    noise: drawRealisticNoise(3),
+  });
+
+  expectNear(totals.distanceM, 10_000, 200);
+});
+
+it('records a descent at 54 km/h when the activity is cycling', () => {
+  const { totals } = replayLegs([{ type: 'cycle', distanceM: 3000, speedMps: 15 }]);
+
+  expectNear(totals.distanceM, 3000, 60);
+});
+
+it('records a sprint that was briefly suspected to be a ride', () => {
+  const { totals } = replayLegs([
+    walk(100),
+    { type: 'run', distanceM: 100, speedMps: 8 },
+    walk(100),
+  ]);
+
+  expectNear(totals.distanceM, 300, 6);
+});
