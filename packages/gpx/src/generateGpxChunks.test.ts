@@ -68,7 +68,7 @@ it('bounds the chunk length of a long track', () => {
   expect(Math.max(...chunks.map((chunk) => chunk.length))).toBeLessThan(70_000);
 });
 
-it('writes any point so that the reader returns it within the rounding', async () => {
+it('writes any point so that the reader returns it within the rounding', () => {
   const arbitraryPoint = fc.record({
     lat: fc.double({ min: -90, max: 90, noNaN: true }),
     lon: fc.double({ min: -180, max: 179.9999, noNaN: true }),
@@ -76,9 +76,9 @@ it('writes any point so that the reader returns it within the rounding', async (
     t: fc.integer({ min: 0, max: Date.UTC(2100, 0) }),
   });
 
-  await fc.assert(
-    fc.asyncProperty(arbitraryPoint, async (point) => {
-      const { tracks } = await readGpx(createByteSource(Buffer.from(formatTrack(point))));
+  fc.assert(
+    fc.property(arbitraryPoint, (point) => {
+      const { tracks } = readGpx(createByteSource(Buffer.from(formatTrack(point))));
 
       expect(tracks[0].segments[0][0]).toEqual({
         lat: expect.closeTo(point.lat, 6),

@@ -44,8 +44,8 @@ const readBytes = (bytes) => readGpx(createByteSource(bytes));
 describe.each([...listSamples('gpx', 'files'), ...listSamples('tracks', 'tracks')])(
   '$file',
   ({ bytes, expected }) => {
-    it('has the element counts of the manifest', async () => {
-      const content = await readBytes(bytes);
+    it('has the element counts of the manifest', () => {
+      const content = readBytes(bytes);
 
       const counts = countGpxPoints(content);
       const segments = content.tracks.flatMap((track) => track.segments);
@@ -61,12 +61,12 @@ describe.each([...listSamples('gpx', 'files'), ...listSamples('tracks', 'tracks'
       });
     });
 
-    it.each(Object.keys(ENCODERS))('has the same content when saved with %s', async (name) => {
+    it.each(Object.keys(ENCODERS))('has the same content when saved with %s', (name) => {
       const text = new TextDecoder(expected.declaredEncoding ?? 'UTF-8').decode(bytes);
 
-      const content = await readBytes(ENCODERS[name](text));
+      const content = readBytes(ENCODERS[name](text));
 
-      expect(content).toEqual(await readBytes(bytes));
+      expect(content).toEqual(readBytes(bytes));
     });
   },
 );

@@ -40,22 +40,24 @@ function hasOnlyValidPoints({ tracks, routes, waypoints }) {
   );
 }
 
-it('returns valid points or a GpxReadError for any mutation of a file', async () => {
-  await fc.assert(
-    fc.asyncProperty(fc.array(arbitraryMutation, { minLength: 1, maxLength: 3 }), (mutations) =>
-      readGpx(createByteSource(mutations.reduce(applyMutation, VALID_FILE))).then(
-        hasOnlyValidPoints,
-        (error) => error instanceof GpxReadError,
-      ),
-    ),
+it('returns valid points or a GpxReadError for any mutation of a file', () => {
+  fc.assert(
+    fc.property(fc.array(arbitraryMutation, { minLength: 1, maxLength: 3 }), (mutations) => {
+      const bytes = mutations.reduce(applyMutation, VALID_FILE);
+      try {
+        return hasOnlyValidPoints(readGpx(createByteSource(bytes)));
+      } catch (error) {
+        return error instanceof GpxReadError;
+      }
+    }),
     { seed: 1, numRuns: 3000 },
   );
 });
 
-it('rejects every truncation of a file', async () => {
+it('rejects every truncation of a file', () => {
   for (let length = 0; length < VALID_FILE.length; length++) {
     const source = createByteSource(VALID_FILE.subarray(0, length));
 
-    await expect(readGpx(source)).rejects.toBeInstanceOf(GpxReadError);
+    expect(() => readGpx(source)).toThrow(GpxReadError);
   }
 });

@@ -1,19 +1,21 @@
-import { countGpxPoints, createByteSource, readGpx } from './index';
+import { countGpxPoints, createByteSource, readGpx, readGpxInSteps } from './index';
 
-const readBytes = (bytes, onProgress) => readGpx(createByteSource(bytes), onProgress);
-const readText = (text, onProgress) => readBytes(Buffer.from(text), onProgress);
+const readBytes = (bytes) => readGpx(createByteSource(bytes));
+const readText = (text) => readBytes(Buffer.from(text));
+const readAllSteps = (text, onProgress) =>
+  Array.from(readGpxInSteps(createByteSource(Buffer.from(text)), onProgress));
 const wrapTrackPoints = (xml) => `<gpx><trk><trkseg>${xml}</trkseg></trk></gpx>`;
 const wrapWaypointName = (xml) => `<gpx><wpt lat="1" lon="2"><name>${xml}</name></wpt></gpx>`;
 const TRACK_POINT = '<trkpt lat="1" lon="2"/>';
 
-async function readTrackPoint(childrenXml) {
-  const content = await readText(wrapTrackPoints(`<trkpt lat="1" lon="2">${childrenXml}</trkpt>`));
+function readTrackPoint(childrenXml) {
+  const content = readText(wrapTrackPoints(`<trkpt lat="1" lon="2">${childrenXml}</trkpt>`));
   return content.tracks[0].segments[0][0];
 }
 
 describe('content', () => {
-  it('reads tracks, routes and waypoints', async () => {
-    const content = await readText(`
+  it('reads tracks, routes and waypoints', () => {
+    const content = readText(`
       <gpx version="1.1" xmlns="http://www.topografix.com/GPX/1/1">
         <metadata><name>Tour</name><author><name>Ada</name></author></metadata>
         <wpt lat="1" lon="2"><name>Hut</name></wpt>
@@ -31,34 +33,34 @@ describe('content', () => {
     });
   });
 
-  it('reads the document name of GPX 1.0', async () => {
-    expect((await readText('<gpx version="1.0"><name>Tour</name></gpx>')).name).toBe('Tour');
+  it('reads the document name of GPX 1.0', () => {
+    expect(readText('<gpx version="1.0"><name>Tour</name></gpx>').name).toBe('Tour');
   });
 
-  it('reads elements with a namespace prefix', async () => {
+  it('reads elements with a namespace prefix', () => {
     const xml =
       '<g:gpx xmlns:g="http://www.topografix.com/GPX/1/1"><g:wpt lat="1" lon="2"/></g:gpx>';
 
-    expect((await readText(xml)).waypoints).toHaveLength(1);
+    expect(readText(xml).waypoints).toHaveLength(1);
   });
 
-  it('ignores elements inside extensions', async () => {
-    const point = await readTrackPoint('<ele>10</ele><extensions><x:ele>99</x:ele></extensions>');
+  it('ignores elements inside extensions', () => {
+    const point = readTrackPoint('<ele>10</ele><extensions><x:ele>99</x:ele></extensions>');
 
     expect(point.altM).toBe(10);
   });
 
   it.each(['', '<ele/><time/>', '<ele> </ele><time> </time>', '<ele>NaN</ele><time>null</time>'])(
     'reads the children "%s" as an unknown altitude and time',
-    async (childrenXml) => {
-      expect(await readTrackPoint(childrenXml)).toMatchObject({ altM: null, t: null });
+    (childrenXml) => {
+      expect(readTrackPoint(childrenXml)).toMatchObject({ altM: null, t: null });
     },
   );
 
   it.each(['2026-06-15T07:00:00', '2026-06-15T09:00:00+02:00'])(
     'reads the time %s as 07:00 UTC',
-    async (time) => {
-      expect((await readTrackPoint(`<time>${time}</time>`)).t).toBe(Date.UTC(2026, 5, 15, 7));
+    (time) => {
+      expect(readTrackPoint(`<time>${time}</time>`).t).toBe(Date.UTC(2026, 5, 15, 7));
     },
   );
 
@@ -67,14 +69,14 @@ describe('content', () => {
     ['H&#252;tte &#x1F3D4;', 'Hütte 🏔'],
     ['\n <![CDATA[A &amp; <B>]]>\r\n C', 'A &amp; <B> C'],
     [' ', null],
-  ])('reads the name %j as %j', async (nameXml, expectedName) => {
-    expect((await readText(wrapWaypointName(nameXml))).waypoints[0].name).toBe(expectedName);
+  ])('reads the name %j as %j', (nameXml, expectedName) => {
+    expect(readText(wrapWaypointName(nameXml)).waypoints[0].name).toBe(expectedName);
   });
 
-  it('does not expand custom entities', async () => {
+  it('does not expand custom entities', () => {
     const doctype = '<!DOCTYPE gpx [<!ENTITY a "text"><!ENTITY b "&a;&a;">]>';
 
-    expect((await readText(doctype + wrapWaypointName('&b;'))).waypoints[0].name).toBe('&b;');
+    expect(readText(doctype + wrapWaypointName('&b;')).waypoints[0].name).toBe('&b;');
   });
 });
 
@@ -88,36 +90,36 @@ describe('encodings', () => {
     ['UTF-16BE', Buffer.from(declare('UTF-16BE'), 'utf16le').swap16(), 'Hütte'],
     ['ISO-8859-1', Buffer.from(declare('ISO-8859-1'), 'latin1'), 'Hütte'],
     ['Shift_JIS', Buffer.from(declare('Shift_JIS', '\x8e\x52'), 'latin1'), '山'],
-  ])('decodes %s', async (_, bytes, expectedName) => {
-    expect((await readBytes(bytes)).waypoints[0].name).toBe(expectedName);
+  ])('decodes %s', (_, bytes, expectedName) => {
+    expect(readBytes(bytes).waypoints[0].name).toBe(expectedName);
   });
 });
 
 describe('streaming', () => {
-  it('decodes characters that span two chunks', async () => {
+  it('decodes characters that span two chunks', () => {
     const name = '山'.repeat(50_000);
 
-    expect((await readText(wrapWaypointName(name))).waypoints[0].name).toBe(name);
+    expect(readText(wrapWaypointName(name)).waypoints[0].name).toBe(name);
   });
 
-  it('reads an attribute value with ">" that spans two chunks', async () => {
+  it('reads an attribute value with ">" that spans two chunks', () => {
     const xml = wrapTrackPoints(`<link href="${'>'.repeat(100_000)}"/>${TRACK_POINT}`);
 
-    expect(countGpxPoints(await readText(xml)).trackPointCount).toBe(1);
+    expect(countGpxPoints(readText(xml)).trackPointCount).toBe(1);
   });
 
-  it('reports increasing progress up to 1', async () => {
+  it('reports increasing progress up to 1', () => {
     const onProgress = jest.fn();
 
-    await readText(wrapTrackPoints(TRACK_POINT.repeat(4000)), onProgress);
+    readAllSteps(wrapTrackPoints(TRACK_POINT.repeat(4000)), onProgress);
 
     expect(onProgress.mock.calls.flat()).toEqual([expect.closeTo(0.34), expect.closeTo(0.68), 1]);
   });
 
-  it('reads a 10 MB token in a logarithmic number of chunks', async () => {
+  it('reads a 10 MB token in a logarithmic number of chunks', () => {
     const onProgress = jest.fn();
 
-    await readText(`<gpx><!--${'x'.repeat(10_000_000)}--></gpx>`, onProgress);
+    readAllSteps(`<gpx><!--${'x'.repeat(10_000_000)}--></gpx>`, onProgress);
 
     expect(onProgress.mock.calls.length).toBeLessThan(15);
   });
@@ -137,24 +139,26 @@ describe('errors', () => {
     ['malformed', '<gpx><trk></rte></gpx>'],
     ['invalidCoordinate', wrapTrackPoints('<trkpt lon="2"/>')],
     ['invalidCoordinate', wrapTrackPoints('<trkpt lat="91" lon="2"/>')],
-  ])('rejects with the code %s for %j', async (code, text) => {
-    await expect(readText(text)).rejects.toMatchObject({ name: 'GpxReadError', code });
+  ])('rejects with the code %s for %j', (code, text) => {
+    expect(() => readText(text)).toThrow(expect.objectContaining({ name: 'GpxReadError', code }));
   });
 
-  it('names the invalid coordinate', async () => {
-    await expect(readText(wrapTrackPoints('<trkpt lat="46,5" lon="2"/>'))).rejects.toThrow(
+  it('names the invalid coordinate', () => {
+    expect(() => readText(wrapTrackPoints('<trkpt lat="46,5" lon="2"/>'))).toThrow(
       'lat must be a decimal number in [-90, 90], got "46,5"',
     );
   });
 
-  it('rejects extreme nesting', async () => {
-    await expect(readText(`<gpx>${'<a>'.repeat(100)}`)).rejects.toMatchObject({ code: 'tooDeep' });
+  it('rejects extreme nesting', () => {
+    expect(() => readText(`<gpx>${'<a>'.repeat(100)}`)).toThrow(
+      expect.objectContaining({ code: 'tooDeep' }),
+    );
   });
 
-  it('rejects a file over 50 MB without reading it', async () => {
+  it('rejects a file over 50 MB without reading it', () => {
     const source = { sizeBytes: 51 * 1024 * 1024, readBytes: jest.fn() };
 
-    await expect(readGpx(source)).rejects.toMatchObject({ code: 'tooLarge' });
+    expect(() => readGpx(source)).toThrow(expect.objectContaining({ code: 'tooLarge' }));
     expect(source.readBytes).not.toHaveBeenCalled();
   });
 });

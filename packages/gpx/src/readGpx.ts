@@ -22,16 +22,22 @@ export function createByteSource(bytes: Uint8Array): ByteSource {
   };
 }
 
+/** Reads a GPX 1.0 or 1.1 file. Throws `GpxReadError` when the file is unusable. */
+export function readGpx(source: ByteSource): GpxContent {
+  const steps = readGpxInSteps(source);
+  let step = steps.next();
+  while (!step.done) step = steps.next();
+  return step.value;
+}
+
 /**
- * Reads a GPX 1.0 or 1.1 file in chunks. Rejects with `GpxReadError` when the file is unusable.
- *
- * @param onProgress Awaited after each chunk with the fraction read. It can yield to the event
- * loop, or throw to cancel.
+ * Like `readGpx`, but yields after each chunk, so that the caller can pause or cancel.
+ * `onProgress` receives the fraction of the file that has been read.
  */
-export async function readGpx(
+export function* readGpxInSteps(
   source: ByteSource,
-  onProgress?: (fraction: number) => Promise<void> | void,
-): Promise<GpxContent> {
+  onProgress?: (fraction: number) => void,
+): Generator<void, GpxContent, void> {
   const { sizeBytes } = source;
   validateFileSize(sizeBytes);
 
@@ -47,7 +53,8 @@ export async function readGpx(
     // chunk size keeps the total time linear.
     const isTokenUnfinished = parser.elementCount === previousElementCount;
     chunkSizeBytes = isTokenUnfinished ? chunkSizeBytes * 2 : CHUNK_SIZE_BYTES;
-    await onProgress?.(offset / sizeBytes);
+    onProgress?.(offset / sizeBytes);
+    yield;
   }
   return parser.finishDocument();
 }

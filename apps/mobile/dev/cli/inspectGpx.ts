@@ -5,11 +5,11 @@ import { countGpxPoints, type GpxContent, readGpx } from '@hiking/gpx';
 
 const USAGE = 'Usage: npm run --silent inspect-gpx -- FILE...';
 
-async function readGpxFile(file: string): Promise<GpxContent> {
+function readGpxFile(file: string): GpxContent {
   // npm runs scripts in the repository root, and sets INIT_CWD to the caller's directory.
   const descriptor = openSync(path.resolve(process.env.INIT_CWD ?? '', file), 'r');
   try {
-    return await readGpx({
+    return readGpx({
       sizeBytes: fstatSync(descriptor).size,
       readBytes(offset, length) {
         const bytes = new Uint8Array(length);
@@ -22,7 +22,7 @@ async function readGpxFile(file: string): Promise<GpxContent> {
 }
 
 /** Prints one JSON line per readable file, and returns the exit status. */
-async function inspectFiles(files: string[]): Promise<number> {
+function inspectFiles(files: string[]): number {
   if (files.length === 0 || files.includes('--help')) {
     console.error(USAGE);
     return files.length === 0 ? 1 : 0;
@@ -30,7 +30,7 @@ async function inspectFiles(files: string[]): Promise<number> {
   let exitStatus = 0;
   for (const file of files) {
     try {
-      const content = await readGpxFile(file);
+      const content = readGpxFile(file);
       const names = [...content.tracks, ...content.routes].map(({ name }) => name);
       console.log(JSON.stringify({ file, ...countGpxPoints(content), names }));
     } catch (error) {
@@ -41,6 +41,4 @@ async function inspectFiles(files: string[]): Promise<number> {
   return exitStatus;
 }
 
-void inspectFiles(process.argv.slice(2)).then((exitStatus) => {
-  process.exitCode = exitStatus;
-});
+process.exitCode = inspectFiles(process.argv.slice(2));
