@@ -1,0 +1,113 @@
+import {
+  drawRealisticNoise,
+  generateTruth,
+  type Leg,
+  offsetPosition,
+  type PathPoint,
+  SensorModel,
+  type TruthSample,
+} from '@hiking/simulator';
+import { computeDistanceM, type Position } from '@hiking/tracker';
+
+import type { RouteIndex } from '../../src/features/routes/geometry/RouteIndex';
+import {
+  INITIAL_ROUTE_PROGRESS,
+  isOffRoute,
+  updateRouteProgress,
+} from '../../src/features/routes/guidance/updateRouteProgress';
+
+const VERTICES_BETWEEN_RESTS = 300;
+const REST: Leg = { type: 'rest', durationS: 600 };
+const VERTICES_BEFORE_WRONG_TURN = 20;
+const WRONG_TURN_LENGTH_M = 300;
+const WRONG_TURN_OFFSET_M = 100;
+const WRONG_TURN_BEARINGS_DEG = [0, 45, 90, 135, 180, 225, 270, 315];
+
+interface GuidedSample {
+  truth: TruthSample;
+  progressM: number;
+  /** The progress that matching to the closest point would report. */
+  nearestProgressM: number;
+  raisesAlert: boolean;
+}
+
+function listPathPoints(index: RouteIndex): PathPoint[] {
+  return index.route.lines.flat().map(({ lat, lon, altM }) => ({ lat, lon, altM: altM ?? 0 }));
+}
+
+function simulateGuidedWalk(
+  index: RouteIndex,
+  start: PathPoint,
+  legs: Leg[],
+  seed: number,
+): GuidedSample[] {
+  const sensors = new SensorModel({ seed, noise: drawRealisticNoise(seed), hasBarometer: false });
+  const samples: GuidedSample[] = [];
+  let progress = INITIAL_ROUTE_PROGRESS;
+  for (const truth of generateTruth({ start, legs })) {
+    const fix = sensors.sampleSensors(truth).find((event) => event.type === 'location');
+    if (!fix?.hAccM) continue;
+    const wasOffRoute = isOffRoute(index, progress);
+    progress = updateRouteProgress(index, progress, { ...fix, hAccM: fix.hAccM });
+    samples.push({
+      truth,
+      progressM: progress.progressM,
+      nearestProgressM: progress.nearest?.progressM ?? 0,
+      raisesAlert: isOffRoute(index, progress) && !wasOffRoute,
+    });
+  }
+  return samples;
+}
+
+/** Walks the whole route with rests and GPS noise, and returns one sample per fix. */
+export function simulateRouteWalk(index: RouteIndex, seed: number): GuidedSample[] {
+  const points = listPathPoints(index);
+  const legs: Leg[] = [];
+  for (let offset = 0; offset < points.length; offset += VERTICES_BETWEEN_RESTS) {
+    legs.push(REST, {
+      type: 'path',
+      points: points.slice(offset, offset + VERTICES_BETWEEN_RESTS),
+    });
+  }
+  return simulateGuidedWalk(index, points[0]!, legs, seed);
+}
+
+/**
+ * Leaves the route at `fraction` of its vertices, in the compass direction that leads farthest from
+ * it. Returns the true distances at each alert, or null when that walk never gets
+ * `WRONG_TURN_OFFSET_M` away, as between switchbacks.
+ */
+export function simulateWrongTurn(
+  index: RouteIndex,
+  fraction: number,
+  seed: number,
+): { distanceFromTurnM: number; distanceFromRouteM: number }[] | null {
+  const allPoints = listPathPoints(index);
+  const turnIndex = Math.floor(fraction * (allPoints.length - 1));
+  const points = allPoints.slice(0, turnIndex + 1).slice(-VERTICES_BEFORE_WRONG_TURN);
+  const turn = allPoints[turnIndex]!;
+
+  function probeOffsetM(bearingDeg: number): number {
+    const eastM = WRONG_TURN_OFFSET_M * Math.sin((bearingDeg * Math.PI) / 180);
+    const northM = WRONG_TURN_OFFSET_M * Math.cos((bearingDeg * Math.PI) / 180);
+    return index.findNearestProjection(offsetPosition(turn, eastM, northM)).offsetM;
+  }
+  const bearingDeg = WRONG_TURN_BEARINGS_DEG.reduce((best, next) =>
+    probeOffsetM(next) > probeOffsetM(best) ? next : best,
+  );
+
+  const legs: Leg[] = [
+    { type: 'path', points },
+    { type: 'walk', distanceM: WRONG_TURN_LENGTH_M, bearingDeg },
+  ];
+  const samples = simulateGuidedWalk(index, points[0]!, legs, seed);
+  const measureOffsetM = (position: Position): number =>
+    index.findNearestProjection(position).offsetM;
+  if (samples.every(({ truth }) => measureOffsetM(truth) < WRONG_TURN_OFFSET_M)) return null;
+  return samples
+    .filter((sample) => sample.raisesAlert)
+    .map(({ truth }) => ({
+      distanceFromTurnM: computeDistanceM(turn, truth),
+      distanceFromRouteM: measureOffsetM(truth),
+    }));
+}

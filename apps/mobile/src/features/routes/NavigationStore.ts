@@ -1,0 +1,164 @@
+import { type Fix, groupSegments, type Position, type Totals, ZERO_TOTALS } from '@hiking/tracker';
+import { action, computed, makeObservable, observableRef, reaction } from 'mobx';
+
+import type { CoreServices } from '../../CoreServices';
+import type { FollowedRoute } from '../../storage/NavigationRepository';
+import { UserFacingError } from '../../ui/UserFacingError';
+import type { WaypointStore } from '../waypoints/WaypointStore';
+import { findBacktrackSegments } from './findBacktrackSegments';
+import { measureRoute } from './geometry/measureRoute';
+import { RouteIndex } from './geometry/RouteIndex';
+import { getCurrentFix } from './getCurrentFix';
+import { computeGuidance, type Guidance } from './guidance/computeGuidance';
+import { estimateWalkingTimeMs } from './guidance/estimateWalkingTimeMs';
+import {
+  INITIAL_ROUTE_PROGRESS,
+  type RouteProgress,
+  updateRouteProgress,
+} from './guidance/updateRouteProgress';
+import type { RouteStore } from './RouteStore';
+
+/** From farther away, the hiker probably drives to the route, at a time that is unknown. */
+const MAX_APPROACH_WALK_M = 2000;
+
+interface NavigationDependencies extends Pick<
+  CoreServices,
+  'footprints' | 'platform' | 'storage' | 'time' | 'tracking'
+> {
+  routes: RouteStore;
+  waypoints: WaypointStore;
+}
+
+interface Session extends FollowedRoute {
+  index: RouteIndex;
+}
+
+/** Follows one route. It matches every fix, also in the background, and resumes after a restart. */
+export class NavigationStore {
+  session: Session | null = null;
+  progress: RouteProgress = INITIAL_ROUTE_PROGRESS;
+
+  constructor(private readonly dependencies: NavigationDependencies) {
+    makeObservable<this, 'currentWalkTotals' | 'processFix'>(this, {
+      session: observableRef,
+      progress: observableRef,
+      routeName: computed,
+      guidance: computed,
+      arrivalTimeMs: computed,
+      compassTarget: computed,
+      currentWalkTotals: computed,
+      followRoute: action,
+      reloadNavigation: action,
+      processFix: action,
+    });
+    this.reloadNavigation();
+
+    const { routes, tracking } = dependencies;
+    reaction(
+      () => this.session && tracking.lastFix,
+      () => this.processFix(getCurrentFix(dependencies)),
+    );
+    // Deleting a route cascades to the followed route.
+    reaction(
+      () => Boolean(this.session?.routeId && !routes.findRoute(this.session.routeId)),
+      (isRouteDeleted) => {
+        if (isRouteDeleted) this.reloadNavigation();
+      },
+    );
+  }
+
+  get routeName(): string | null {
+    if (!this.session) return null;
+    return this.dependencies.routes.findRoute(this.session.routeId)?.name ?? this.session.name;
+  }
+
+  get guidance(): Guidance | null {
+    return this.session && computeGuidance(this.session.index, this.progress);
+  }
+
+  /** Unix time in ms at which the hiker reaches the end of the route, without further breaks. */
+  get arrivalTimeMs(): number | null {
+    if (!this.guidance) return null;
+    const { phase, offsetM, remainingDistanceM, remainingAscentM } = this.guidance;
+    if (phase === 'arrived' || offsetM === null || offsetM > MAX_APPROACH_WALK_M) return null;
+    const remaining = {
+      distanceM: remainingDistanceM + (phase === 'onRoute' ? 0 : offsetM),
+      ascentM: remainingAscentM ?? 0,
+    };
+    return this.dependencies.time.nowMs + estimateWalkingTimeMs(remaining, this.currentWalkTotals);
+  }
+
+  /** A waypoint takes precedence, so that a detour to water does not end the route. */
+  get compassTarget(): { name: string; position: Position } | null {
+    const waypoint = this.dependencies.waypoints.target;
+    if (waypoint) return { name: waypoint.name, position: waypoint };
+    if (!this.guidance || this.routeName === null) return null;
+    return { name: this.routeName, position: this.guidance.target };
+  }
+
+  /** Replaces the followed route and the target waypoint. */
+  followRoute(route: FollowedRoute): void {
+    const { storage, waypoints } = this.dependencies;
+    const measuredRoute = measureRoute(route.segments, route.isReversed);
+    if (measuredRoute.totals.distanceM === 0) {
+      throw new UserFacingError('There is no track to follow yet.');
+    }
+    storage.navigation.saveFollowedRoute(route, JSON.stringify(INITIAL_ROUTE_PROGRESS));
+    waypoints.reloadWaypoints();
+    this.session = { ...route, index: new RouteIndex(measuredRoute) };
+    this.progress = INITIAL_ROUTE_PROGRESS;
+    this.processFix(getCurrentFix(this.dependencies));
+  }
+
+  startBacktrack(): void {
+    const walkSegments = findBacktrackSegments(this.dependencies);
+    // The last saved point can be up to 50 m behind the hiker.
+    const fix = getCurrentFix(this.dependencies);
+    const segments = [...walkSegments, fix ? [{ lat: fix.lat, lon: fix.lon, altM: null }] : []];
+    this.followRoute({ routeId: null, name: 'Back to start', isReversed: true, segments });
+  }
+
+  reverseDirection(): void {
+    if (this.session) this.followRoute({ ...this.session, isReversed: !this.session.isReversed });
+  }
+
+  stopFollowing(): void {
+    this.dependencies.storage.navigation.deleteFollowedRoute();
+    this.reloadNavigation();
+  }
+
+  reloadNavigation(): void {
+    const stored = this.dependencies.storage.navigation.loadFollowedRoute();
+    this.session = stored && {
+      ...stored.route,
+      index: new RouteIndex(measureRoute(stored.route.segments, stored.route.isReversed)),
+    };
+    this.progress = stored
+      ? (JSON.parse(stored.serializedState) as RouteProgress)
+      : INITIAL_ROUTE_PROGRESS;
+  }
+
+  private get currentWalkTotals(): Totals {
+    const { todayFootprint, todayPoints } = this.dependencies.tracking;
+    const walk = todayFootprint && groupSegments(todayFootprint, todayPoints).at(-1);
+    return walk?.totals ?? ZERO_TOTALS;
+  }
+
+  private processFix(fix: Fix | null): void {
+    if (!this.session || !fix || this.dependencies.tracking.snapshot.isInVehicle) return;
+    const previous = this.progress;
+    this.progress = updateRouteProgress(this.session.index, previous, fix);
+    const { status, step } = this.progress;
+    if (step !== previous.step || status.phase !== previous.status.phase) this.saveProgress();
+  }
+
+  private saveProgress(): void {
+    const { platform, storage } = this.dependencies;
+    try {
+      storage.navigation.saveState(JSON.stringify(this.progress));
+    } catch (error) {
+      // Guidance continues from memory, and the next step saves again.
+      platform.diagnostics.logError('saveRouteProgress', error);
+    }
+  }
+}

@@ -1,0 +1,85 @@
+import { computeDistanceM } from '@hiking/tracker';
+
+import type { RoutePoint, RouteSegments, RouteTotals } from '../../../storage/Route';
+import { ClimbCounter } from './ClimbCounter';
+import { computePlanarDistanceM, type PlanarPoint, projectPosition } from './projectPosition';
+
+/**
+ * Closer points are skipped. They are mostly GPS noise recorded during rests, and without them the
+ * cost of matching does not depend on how densely a route was recorded.
+ */
+const MIN_VERTEX_SPACING_M = 10;
+/** Summing a phone's GPS altitudes at every vertex can overstate the ascent by half. */
+const MIN_ALTITUDE_SPACING_M = 80;
+/** A longer gap between two segments, such as a cable car ride, is not part of the route. */
+const MAX_JOINED_GAP_M = 200;
+
+/** `progressM` and `ascentM` are cumulative from the start of the route. */
+export interface RouteVertex extends RoutePoint {
+  planar: PlanarPoint;
+  progressM: number;
+  ascentM: number;
+}
+
+export interface MeasuredRoute {
+  /** Runs of at least two vertices, in walking order, with a gap between one run and the next. */
+  lines: RouteVertex[][];
+  totals: RouteTotals;
+  originLon: number;
+}
+
+function reverseSegments(segments: RouteSegments): RouteSegments {
+  return segments.map((points) => [...points].reverse()).reverse();
+}
+
+export function measureRoute(segments: RouteSegments, isReversed: boolean = false): MeasuredRoute {
+  const originLon = segments.find((points) => points.length > 0)?.[0]?.lon ?? 0;
+  const climbs = new ClimbCounter();
+  let progressM = 0;
+  let lastAltitudeProgressM: number | null = null;
+
+  function measureLine(points: readonly RoutePoint[]): RouteVertex[] {
+    const vertices: RouteVertex[] = [];
+    let previousPlanar: PlanarPoint | null = null;
+    points.forEach((point, index) => {
+      const planar = projectPosition(point, originLon);
+      const lengthM = computePlanarDistanceM(previousPlanar ?? planar, planar);
+      const isEndpoint = index === 0 || index === points.length - 1;
+      if (lengthM < MIN_VERTEX_SPACING_M && !isEndpoint) return;
+
+      const { lat, lon, altM } = point;
+      progressM += lengthM;
+      previousPlanar = planar;
+      const altitudeSpacingM = progressM - (lastAltitudeProgressM ?? -Infinity);
+      if (altM !== null && (altitudeSpacingM >= MIN_ALTITUDE_SPACING_M || isEndpoint)) {
+        climbs.addAltitude(altM);
+        lastAltitudeProgressM = progressM;
+      }
+      vertices.push({ lat, lon, altM, planar, progressM, ascentM: climbs.ascentM });
+    });
+    return vertices;
+  }
+
+  const lines = joinSegments(isReversed ? reverseSegments(segments) : segments).map(measureLine);
+  const { ascentM, descentM } =
+    lastAltitudeProgressM === null ? { ascentM: null, descentM: null } : climbs;
+  return { lines, totals: { distanceM: progressM, ascentM, descentM }, originLon };
+}
+
+/** Concatenates segments across short gaps, and drops isolated points. */
+function joinSegments(segments: RouteSegments): RouteSegments {
+  const runs: RoutePoint[][] = [];
+  let run: RoutePoint[] = [];
+  for (const points of segments) {
+    const [firstPoint] = points;
+    if (!firstPoint) continue;
+    const lastPoint = run.at(-1);
+    const gapM = lastPoint ? computeDistanceM(lastPoint, firstPoint) : Infinity;
+    if (gapM > MAX_JOINED_GAP_M) {
+      run = [];
+      runs.push(run);
+    }
+    for (const point of points) run.push(point);
+  }
+  return runs.filter((points) => points.length >= 2);
+}

@@ -1,0 +1,35 @@
+import type { Position } from '@hiking/tracker';
+
+import type { RouteIndex } from '../geometry/RouteIndex';
+import { hasArrived, type RouteProgress } from './updateRouteProgress';
+import type { RouteStatus } from './updateRouteStatus';
+
+/** Far enough that GPS noise barely turns the bearing, near enough to follow the trail's bends. */
+const LOOKAHEAD_DISTANCE_M = 50;
+
+export interface Guidance {
+  phase: RouteStatus['phase'] | 'arrived';
+  progressM: number;
+  remainingDistanceM: number;
+  /** Null when the route has no altitudes. */
+  remainingAscentM: number | null;
+  /** The distance from the route, or null before the first fix. */
+  offsetM: number | null;
+  /** Where to head: a point ahead on the route, or the closest point when away from it. */
+  target: Position;
+}
+
+export function computeGuidance(index: RouteIndex, progress: RouteProgress): Guidance {
+  const { progressM, nearest, status } = progress;
+  const { distanceM, ascentM } = index.route.totals;
+  const targetProgressM =
+    status.phase === 'onRoute' ? progressM + LOOKAHEAD_DISTANCE_M : (nearest?.progressM ?? 0);
+  return {
+    phase: hasArrived(index, progress) ? 'arrived' : status.phase,
+    progressM,
+    remainingDistanceM: distanceM - progressM,
+    remainingAscentM: ascentM === null ? null : ascentM - index.getLocationAt(progressM).ascentM,
+    offsetM: nearest?.offsetM ?? null,
+    target: index.getLocationAt(targetProgressM),
+  };
+}

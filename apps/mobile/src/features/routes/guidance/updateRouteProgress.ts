@@ -1,0 +1,66 @@
+import { computeDistanceM, type Fix, type Position } from '@hiking/tracker';
+
+import type { RouteIndex, RouteProjection } from '../geometry/RouteIndex';
+import { type Hypothesis, INITIAL_HYPOTHESES, matchFix } from './matchFix';
+import {
+  INITIAL_ROUTE_STATUS,
+  isClearlyOffRoute,
+  type RouteStatus,
+  updateRouteStatus,
+} from './updateRouteStatus';
+
+/** Less accurate fixes come from cell towers and Wi-Fi. */
+const MAX_H_ACC_M = 100;
+/** Over a shorter step, GPS noise hides the direction of travel. */
+const MIN_STEP_M = 15;
+const ARRIVAL_DISTANCE_M = 30;
+
+/** Plain serializable data. */
+export interface RouteProgress {
+  /** The distance along the route. It keeps its value while the hiker is off the route. */
+  progressM: number;
+  /** The closest point of the route, or null before the first fix. */
+  nearest: RouteProjection | null;
+  status: RouteStatus;
+  /** The last completed step of matching. The same object until the next step. */
+  step: { position: Position | null; hypotheses: readonly Hypothesis[] };
+}
+
+export const INITIAL_ROUTE_PROGRESS: RouteProgress = {
+  progressM: 0,
+  nearest: null,
+  status: INITIAL_ROUTE_STATUS,
+  step: { position: null, hypotheses: INITIAL_HYPOTHESES },
+};
+
+export function updateRouteProgress(
+  index: RouteIndex,
+  progress: RouteProgress,
+  fix: Pick<Fix, 't' | 'lat' | 'lon' | 'hAccM'>,
+): RouteProgress {
+  if (fix.hAccM > MAX_H_ACC_M) return progress;
+  const nearest = index.findNearestProjection(fix);
+  const status = updateRouteStatus(progress.status, nearest.offsetM, fix);
+  if (isClearlyOffRoute(nearest.offsetM, fix.hAccM)) return { ...progress, nearest, status };
+
+  const { step } = progress;
+  const position = { lat: fix.lat, lon: fix.lon };
+  const travelledM = step.position ? computeDistanceM(step.position, position) : MIN_STEP_M;
+  const hypotheses = matchFix(index, step.hypotheses, fix, travelledM);
+  return {
+    progressM: hypotheses[0]?.progressM ?? progress.progressM,
+    nearest,
+    status,
+    step: travelledM >= MIN_STEP_M ? { position, hypotheses } : step,
+  };
+}
+
+export function hasArrived(index: RouteIndex, { progressM, status }: RouteProgress): boolean {
+  const remainingDistanceM = index.route.totals.distanceM - progressM;
+  return status.phase !== 'approaching' && remainingDistanceM <= ARRIVAL_DISTANCE_M;
+}
+
+/** Walking on from the end of the route is not a wrong turn. */
+export function isOffRoute(index: RouteIndex, progress: RouteProgress): boolean {
+  return progress.status.phase === 'offRoute' && !hasArrived(index, progress);
+}

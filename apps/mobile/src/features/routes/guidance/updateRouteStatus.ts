@@ -1,0 +1,41 @@
+import type { Fix } from '@hiking/tracker';
+
+const OFF_ROUTE_DISTANCE_M = 50;
+/** Smaller than `OFF_ROUTE_DISTANCE_M`, so that walking along that limit raises one alert. */
+const ON_ROUTE_DISTANCE_M = 30;
+/** Outlasts a short burst of reflected fixes. */
+const OFF_ROUTE_CONFIRMATION_MS = 8000;
+
+export interface RouteStatus {
+  /** `approaching` lasts until the route is first reached. */
+  phase: 'approaching' | 'onRoute' | 'offRoute';
+  /** The time of the first of the consecutive off-route fixes that await confirmation. */
+  deviatedAt: number | null;
+}
+
+export const INITIAL_ROUTE_STATUS: RouteStatus = { phase: 'approaching', deviatedAt: null };
+
+/** Whether the fix's whole accuracy circle lies beyond the off-route distance. */
+export function isClearlyOffRoute(offsetM: number, hAccM: number): boolean {
+  return offsetM - hAccM > OFF_ROUTE_DISTANCE_M;
+}
+
+/** `offsetM` is the distance between the fix and the route. */
+export function updateRouteStatus(
+  status: RouteStatus,
+  offsetM: number,
+  { t, hAccM }: Pick<Fix, 't' | 'hAccM'>,
+): RouteStatus {
+  if (status.phase !== 'onRoute') {
+    // An inaccurate fix can land on the route by chance.
+    const isClearlyOnRoute = offsetM <= ON_ROUTE_DISTANCE_M && hAccM <= OFF_ROUTE_DISTANCE_M;
+    return isClearlyOnRoute ? { phase: 'onRoute', deviatedAt: null } : status;
+  }
+  if (!isClearlyOffRoute(offsetM, hAccM)) return { phase: 'onRoute', deviatedAt: null };
+
+  // The minimum covers a clock that steps back.
+  const deviatedAt = Math.min(status.deviatedAt ?? t, t);
+  return t - deviatedAt >= OFF_ROUTE_CONFIRMATION_MS
+    ? { phase: 'offRoute', deviatedAt: null }
+    : { phase: 'onRoute', deviatedAt };
+}
