@@ -1,6 +1,4 @@
-import type { Position } from '@hiking/tracker';
-
-import { wrapLongitude } from './wrapLongitude';
+import { normalizeLongitude, type Position } from '@hiking/tracker';
 
 const RADIANS_PER_DEGREE = Math.PI / 180;
 const MEAN_EARTH_RADIUS_M = 6_371_009;
@@ -11,6 +9,6 @@ export function offsetPosition(origin: Position, eastM: number, northM: number):
   const lon = origin.lon + eastM / (METERS_PER_DEGREE * Math.cos(origin.lat * RADIANS_PER_DEGREE));
   return {
     lat: origin.lat + northM / METERS_PER_DEGREE,
-    lon: wrapLongitude(lon),
+    lon: normalizeLongitude(lon),
   };
 }

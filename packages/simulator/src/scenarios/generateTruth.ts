@@ -1,6 +1,5 @@
-import type { Activity } from '@hiking/tracker';
+import { type Activity, normalizeLongitude } from '@hiking/tracker';
 
-import { wrapLongitude } from '../wrapLongitude';
 import { generateMovements, type Movement } from './generateMovements';
 import { DEFAULT_START, type GpsCondition, type PathPoint, type Scenario } from './Scenario';
 
@@ -53,7 +52,7 @@ function sampleMovement(
   return {
     t,
     lat: from.lat + (to.lat - from.lat) * fraction,
-    lon: wrapLongitude(from.lon + wrapLongitude(to.lon - from.lon) * fraction),
+    lon: normalizeLongitude(from.lon + normalizeLongitude(to.lon - from.lon) * fraction),
     altM: from.altM + (to.altM - from.altM) * fraction,
     speedMps: movement.distanceM / movement.durationS,
     activity: movement.activity,
