@@ -1,0 +1,22 @@
+import type { PlatformServices } from '../../src/platform/PlatformServices';
+import { createFakePlatform } from '../fakes/createFakePlatform';
+import { createSqlJsDatabase } from '../fakes/createSqlJsDatabase';
+import { createBrowserFilePicker } from './createBrowserFilePicker';
+import { createBrowserSharing } from './createBrowserSharing';
+import type { DevHost } from './DevHost';
+import { loadSqlJs } from './loadWebAssembly';
+
+export async function createBrowserHost(): Promise<DevHost> {
+  const { Database } = await loadSqlJs();
+  return {
+    launchParameters: Object.fromEntries(new URLSearchParams(location.search)),
+    createPlatform: (): PlatformServices => {
+      const platform = createFakePlatform(createSqlJsDatabase(new Database()));
+      return {
+        ...platform,
+        sharing: createBrowserSharing(platform.fileSystem),
+        filePicker: createBrowserFilePicker(platform.fileSystem),
+      };
+    },
+  };
+}

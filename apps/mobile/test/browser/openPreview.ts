@@ -1,0 +1,54 @@
+import type { Browser, Page } from 'playwright-core';
+
+const LAUNCH_TIMEOUT_MS = 100_000;
+
+interface PreviewOptions {
+  viewport?: { width: number; height: number };
+  deviceScaleFactor?: number;
+}
+
+export interface Preview {
+  page: Page;
+  /** Console errors and uncaught exceptions so far. */
+  errors: string[];
+}
+
+/** Opens `route`, which may have query parameters, in a new browser context, and waits for the app. */
+export async function openPreview(
+  browser: Browser,
+  route: string,
+  options: PreviewOptions = {},
+): Promise<Preview> {
+  const page = await browser.newPage({
+    baseURL: process.env.PREVIEW_URL,
+    viewport: { width: 390, height: 844 },
+    permissions: ['clipboard-read', 'clipboard-write'],
+    ...options,
+  });
+  // Without Metro's sockets, saving a file cannot reload the page in the middle of a test.
+  await page.routeWebSocket(/\/(hot|message)\b/, () => undefined);
+
+  const errors: string[] = [];
+  page.on('console', (message) => message.type() === 'error' && errors.push(message.text()));
+  page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
+
+  const launchFailure = new Promise<never>((_, reject) => {
+    page.on('pageerror', reject);
+    page.on('response', async (response) => {
+      // Metro reports a bundling error in the body of the response.
+      if (response.status() === 500) reject(new Error(await response.text()));
+    });
+  });
+  await Promise.race([launchFailure, waitForLaunch(page, route)]);
+  return { page, errors };
+}
+
+async function waitForLaunch(page: Page, route: string) {
+  await page.goto(route, { timeout: LAUNCH_TIMEOUT_MS });
+  await page.getByLabel('Preview controls').waitFor({ timeout: LAUNCH_TIMEOUT_MS });
+}
+
+/** Runs the simulation for `durationS` at once, whatever the playback speed. */
+export function advanceTime(page: Page, durationS: number) {
+  return page.evaluate((seconds) => globalThis.preview.phone.advanceTime(seconds), durationS);
+}
