@@ -1,12 +1,14 @@
-import { type Fix, groupSegments, type Position, type Totals, ZERO_TOTALS } from '@hiking/tracker';
+import { type Fix, groupSegments, type Totals, ZERO_TOTALS } from '@hiking/tracker';
 import { action, computed, makeObservable, observableRef, reaction } from 'mobx';
 
 import type { CoreServices } from '../../CoreServices';
 import type { FollowedRoute } from '../../storage/NavigationRepository';
 import { UserFacingError } from '../../ui/UserFacingError';
+import type { CompassTarget } from '../compass/CompassStore';
 import type { WaypointStore } from '../waypoints/WaypointStore';
+import { PHASE_LABELS } from './describeGuidance';
 import { findBacktrackSegments } from './findBacktrackSegments';
-import { measureRoute } from './geometry/measureRoute';
+import { measureRoute, type RouteVertex } from './geometry/measureRoute';
 import { RouteIndex } from './geometry/RouteIndex';
 import { getCurrentFix } from './getCurrentFix';
 import { computeGuidance, type Guidance } from './guidance/computeGuidance';
@@ -72,6 +74,11 @@ export class NavigationStore {
     return this.dependencies.routes.findRoute(this.session.routeId)?.name ?? this.session.name;
   }
 
+  /** The same array for as long as the route is followed in one direction. */
+  get routePoints(): readonly RouteVertex[] | null {
+    return this.session?.index.route.vertices ?? null;
+  }
+
   get guidance(): Guidance | null {
     return this.session && computeGuidance(this.session.index, this.progress);
   }
@@ -89,11 +96,18 @@ export class NavigationStore {
   }
 
   /** A waypoint takes precedence, so that a detour to water does not end the route. */
-  get compassTarget(): { name: string; position: Position } | null {
+  get compassTarget(): CompassTarget | null {
     const waypoint = this.dependencies.waypoints.target;
-    if (waypoint) return { name: waypoint.name, position: waypoint };
+    if (waypoint) return { kind: 'waypoint', name: waypoint.name, position: waypoint };
     if (!this.guidance || this.routeName === null) return null;
-    return { name: this.routeName, position: this.guidance.target };
+    const { phase, remainingDistanceM, target } = this.guidance;
+    return {
+      kind: 'route',
+      name: this.routeName,
+      position: target,
+      distanceM: phase === 'onRoute' ? remainingDistanceM : undefined,
+      note: PHASE_LABELS[phase],
+    };
   }
 
   /** Replaces the followed route and the target waypoint. */
@@ -115,7 +129,7 @@ export class NavigationStore {
     // The last saved point can be up to 50 m behind the hiker.
     const fix = getCurrentFix(this.dependencies);
     const segments = [...walkSegments, fix ? [{ lat: fix.lat, lon: fix.lon, altM: null }] : []];
-    this.followRoute({ routeId: null, name: 'Back to start', isReversed: true, segments });
+    this.followRoute({ routeId: null, name: 'Backtrack', isReversed: true, segments });
   }
 
   reverseDirection(): void {

@@ -1,24 +1,35 @@
-import { action, computed, makeObservable, observable, observableRef } from 'mobx';
+import type { Position } from '@hiking/tracker';
+import { action, computed, computedStruct, makeObservable, observable, observableRef } from 'mobx';
 
 import type { CoreServices } from '../../CoreServices';
 import { normalizeName } from '../../storage/normalizeName';
 import type { Waypoint } from '../../storage/WaypointRepository';
 import { shareGpxFile } from '../export/shareGpxFile';
+import { selectNearestWaypoints } from './selectNearestWaypoints';
 
 export const DEFAULT_WAYPOINT_NAME = 'Waypoint';
 
-export type WaypointPosition = Pick<Waypoint, 'lat' | 'lon' | 'altM'>;
+/** Each marker is a native view. */
+const MAX_MAP_WAYPOINT_COUNT = 100;
+/** About 1 km. */
+const COARSE_POSITION_DECIMALS = 2;
+
+type WaypointPosition = Pick<Waypoint, 'lat' | 'lon' | 'altM'>;
 
 /** The stored waypoints, and the one that the hiker navigates to. */
 export class WaypointStore {
   waypoints: readonly Waypoint[] = [];
   targetId: string | null = null;
 
-  constructor(private readonly services: Pick<CoreServices, 'platform' | 'storage' | 'time'>) {
-    makeObservable(this, {
+  constructor(
+    private readonly services: Pick<CoreServices, 'platform' | 'storage' | 'time' | 'tracking'>,
+  ) {
+    makeObservable<this, 'coarsePosition'>(this, {
       waypoints: observableRef,
       targetId: observable,
       target: computed,
+      mapWaypoints: computed,
+      coarsePosition: computedStruct,
       reloadWaypoints: action,
     });
     this.reloadWaypoints();
@@ -26,6 +37,13 @@ export class WaypointStore {
 
   get target(): Waypoint | null {
     return this.findWaypoint(this.targetId);
+  }
+
+  /** The waypoints nearest to the hiker, and the target. */
+  get mapWaypoints(): readonly Waypoint[] {
+    const { coarsePosition, target, waypoints } = this;
+    const nearest = selectNearestWaypoints(waypoints, coarsePosition, MAX_MAP_WAYPOINT_COUNT);
+    return target && !nearest.includes(target) ? [...nearest, target] : nearest;
   }
 
   findWaypoint(id: string | null): Waypoint | null {
@@ -83,5 +101,15 @@ export class WaypointStore {
     const { storage } = this.services;
     this.waypoints = storage.waypoints.listWaypoints();
     this.targetId = storage.navigation.loadTargetWaypointId();
+  }
+
+  /** Changes rarely, so that `mapWaypoints` is not recomputed for every fix. */
+  private get coarsePosition(): Position | null {
+    const fix = this.services.tracking.lastFix;
+    if (!fix) return null;
+    return {
+      lat: Number(fix.lat.toFixed(COARSE_POSITION_DECIMALS)),
+      lon: Number(fix.lon.toFixed(COARSE_POSITION_DECIMALS)),
+    };
   }
 }

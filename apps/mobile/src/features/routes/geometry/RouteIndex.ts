@@ -25,15 +25,16 @@ interface Edge {
   end: RouteVertex;
 }
 
-/** Answers position and progress queries in logarithmic time. The route must have a line. */
+/** Answers position and progress queries in logarithmic time. The route must have a length. */
 export class RouteIndex {
   private readonly edges: Edge[];
   private readonly tree: Flatbush;
 
   constructor(readonly route: MeasuredRoute) {
-    this.edges = route.lines.flatMap((vertices) =>
-      vertices.slice(1).map((end, index) => ({ start: vertices[index]!, end })),
-    );
+    this.edges = route.vertices
+      .slice(1)
+      .map((end, index) => ({ start: route.vertices[index]!, end }))
+      .filter(({ start, end }) => start.segmentIndex === end.segmentIndex);
     this.tree = new Flatbush(this.edges.length);
     for (const { start, end } of this.edges) {
       const { x: x1, y: y1 } = start.planar;

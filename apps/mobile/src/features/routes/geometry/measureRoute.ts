@@ -16,14 +16,16 @@ const MAX_JOINED_GAP_M = 200;
 
 /** `progressM` and `ascentM` are cumulative from the start of the route. */
 export interface RouteVertex extends RoutePoint {
+  /** Increments at each gap in the route. */
+  segmentIndex: number;
   planar: PlanarPoint;
   progressM: number;
   ascentM: number;
 }
 
 export interface MeasuredRoute {
-  /** Runs of at least two vertices, in walking order, with a gap between one run and the next. */
-  lines: RouteVertex[][];
+  /** In walking order. */
+  vertices: readonly RouteVertex[];
   totals: RouteTotals;
   originLon: number;
 }
@@ -38,7 +40,7 @@ export function measureRoute(segments: RouteSegments, isReversed: boolean = fals
   let progressM = 0;
   let lastAltitudeProgressM: number | null = null;
 
-  function measureLine(points: readonly RoutePoint[]): RouteVertex[] {
+  function measureSegment(points: readonly RoutePoint[], segmentIndex: number): RouteVertex[] {
     const vertices: RouteVertex[] = [];
     let previousPlanar: PlanarPoint | null = null;
     points.forEach((point, index) => {
@@ -55,15 +57,17 @@ export function measureRoute(segments: RouteSegments, isReversed: boolean = fals
         climbs.addAltitude(altM);
         lastAltitudeProgressM = progressM;
       }
-      vertices.push({ lat, lon, altM, planar, progressM, ascentM: climbs.ascentM });
+      vertices.push({ lat, lon, altM, segmentIndex, planar, progressM, ascentM: climbs.ascentM });
     });
     return vertices;
   }
 
-  const lines = joinSegments(isReversed ? reverseSegments(segments) : segments).map(measureLine);
+  const vertices = joinSegments(isReversed ? reverseSegments(segments) : segments).flatMap(
+    measureSegment,
+  );
   const { ascentM, descentM } =
     lastAltitudeProgressM === null ? { ascentM: null, descentM: null } : climbs;
-  return { lines, totals: { distanceM: progressM, ascentM, descentM }, originLon };
+  return { vertices, totals: { distanceM: progressM, ascentM, descentM }, originLon };
 }
 
 /** Concatenates segments across short gaps, and drops isolated points. */
