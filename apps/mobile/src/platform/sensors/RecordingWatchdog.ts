@@ -4,7 +4,7 @@ import { SerialQueue } from './SerialQueue';
 const NOTIFICATION: LocalNotification = {
   id: 'recording-stopped',
   title: 'Recording stopped',
-  body: 'The app was closed. Open it to keep recording your hikes.',
+  body: 'Open the app to keep recording your hikes.',
 };
 const NOTIFICATION_DELAY_MS = 5 * 60_000;
 const RESCHEDULE_INTERVAL_MS = 60_000;

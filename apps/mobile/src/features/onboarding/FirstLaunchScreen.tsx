@@ -1,0 +1,99 @@
+import { useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { useServices } from '../../ServicesContext';
+import { Button } from '../../ui/Button';
+import { Icon, type IconName } from '../../ui/Icon';
+import { Text } from '../../ui/Text';
+import { SPACING } from '../../ui/theme';
+import { useTheme } from '../../ui/ThemeContext';
+import { useRunAction } from '../../ui/useRunAction';
+
+const EXPLANATIONS: { icon: IconName; title: string; text: string }[] = [
+  {
+    icon: 'navigate',
+    title: 'Location',
+    text: 'Choose “Always” or “All the time” to record with the screen locked. The location indicator can stay on until you pause.',
+  },
+  {
+    icon: 'walk',
+    title: 'Motion and fitness',
+    text: 'Recording starts when you move and rests when you stop, which saves battery.',
+  },
+  {
+    icon: 'trending-up',
+    title: 'Barometer',
+    text: 'Air pressure gives your altitude, your ascent and your floor indoors.',
+  },
+  {
+    icon: 'notifications',
+    title: 'Notifications',
+    text: 'You are told if recording stops.',
+  },
+];
+
+export function FirstLaunchScreen(): ReactElement {
+  const { access } = useServices();
+  const { colors } = useTheme();
+  const runAction = useRunAction();
+  const [isRequesting, setIsRequesting] = useState(false);
+
+  function closeScreen(): void {
+    runAction(() => access.completeFirstLaunch(), 'Could not save your choice.');
+  }
+
+  async function requestPermissions(): Promise<void> {
+    setIsRequesting(true);
+    try {
+      await access.requestPermissions();
+    } finally {
+      setIsRequesting(false);
+      closeScreen();
+    }
+  }
+
+  return (
+    <SafeAreaView style={[styles.screen, { backgroundColor: colors.background }]}>
+      <ScrollView contentContainerStyle={styles.content}>
+        <View style={styles.introduction}>
+          <Text role="heading" variant="title">
+            Just start walking
+          </Text>
+          <Text color="secondaryText">
+            Your hikes record themselves and are stored on this phone only. No account, no ads.
+          </Text>
+        </View>
+        {EXPLANATIONS.map(({ icon, title, text }) => (
+          <View key={title} accessible style={styles.explanation}>
+            <Icon name={icon} size={26} color="accent" />
+            <View style={styles.explanationTexts}>
+              <Text variant="headline">{title}</Text>
+              <Text variant="callout" color="secondaryText">
+                {text}
+              </Text>
+            </View>
+          </View>
+        ))}
+      </ScrollView>
+      <View style={styles.actions}>
+        <Button
+          label="Grant"
+          variant="primary"
+          isDisabled={isRequesting}
+          onPress={() => runAction(requestPermissions, 'Could not ask for access.')}
+        />
+        <Button label="Not now" onPress={closeScreen} />
+      </View>
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  content: { flexGrow: 1, justifyContent: 'center', gap: SPACING.xl, padding: SPACING.xl },
+  introduction: { gap: SPACING.sm, marginBottom: SPACING.sm },
+  explanation: { flexDirection: 'row', gap: SPACING.lg },
+  explanationTexts: { flex: 1, gap: SPACING.xs },
+  actions: { gap: SPACING.sm, padding: SPACING.lg },
+});
