@@ -12,6 +12,13 @@ const VENDOR_FILES = [
   'sql.js/dist/sql-wasm.wasm',
 ];
 
+const OFFLINE_ENVIRONMENT = {
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  // Skips the download of the React Native DevTools shell, which EXPO_OFFLINE does not.
+  EXPO_UNSTABLE_HEADLESS: '1',
+};
+
 for (const file of VENDOR_FILES) {
   cpSync(require.resolve(file), path.join(PROJECT_DIRECTORY, 'public/vendor', path.basename(file)));
 }
@@ -21,7 +28,7 @@ const { status } = spawnSync(
   [require.resolve('expo/bin/cli'), 'start', ...process.argv.slice(2)],
   {
     cwd: PROJECT_DIRECTORY,
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    env: { ...process.env, ...OFFLINE_ENVIRONMENT },
     stdio: 'inherit',
   },
 );
