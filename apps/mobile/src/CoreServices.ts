@@ -25,7 +25,7 @@ export function createCoreServices(platform: PlatformServices): CoreServices {
   const time = new TimeStore(platform.clock);
   const footprints = new FootprintStore(storage.footprints);
   const tracking = new TrackingStore({ platform, storage, settings, time, footprints });
-  const access = new AccessStore({ platform, settings, time, tracking });
+  const access = new AccessStore({ platform, settings, tracking });
   const toasts = new ToastStore();
   return { platform, storage, settings, time, footprints, tracking, access, toasts };
 }

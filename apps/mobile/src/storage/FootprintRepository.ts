@@ -48,6 +48,17 @@ export class FootprintRepository {
     return this.selectFootprints('WHERE date < ? ORDER BY date DESC LIMIT ?', [beforeDate, limit]);
   }
 
+  /** Returns the summaries that reach either minimum, newest first. */
+  listLongFootprints(
+    limit: number,
+    minimum: Pick<Footprint, 'distanceM' | 'ascentM'>,
+  ): Footprint[] {
+    return this.selectFootprints(
+      'WHERE distanceM >= ? OR ascentM >= ? ORDER BY date DESC LIMIT ?',
+      [minimum.distanceM, minimum.ascentM, limit],
+    );
+  }
+
   findById(id: string): Footprint | null {
     return this.selectFootprints('WHERE id = ?', [id])[0] ?? null;
   }
@@ -92,6 +103,13 @@ export class FootprintRepository {
 
   renameFootprint(id: string, name: string): void {
     this.database.runSync('UPDATE footprints SET name = ? WHERE id = ?', [normalizeName(name), id]);
+  }
+
+  deletePoints(footprintId: string, firstPointIndex: number): void {
+    this.database.runSync('DELETE FROM trackPoints WHERE footprintId = ? AND pointIndex >= ?', [
+      footprintId,
+      firstPointIndex,
+    ]);
   }
 
   deleteFootprint(id: string): void {

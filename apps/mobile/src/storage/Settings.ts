@@ -4,9 +4,13 @@ export type Units = 'metric' | 'imperial';
 
 export type ThemeName = 'dark' | 'light' | 'night';
 
+export type MapLayer = 'standard' | 'topo' | 'grid';
+
 export interface Settings {
   units: Units;
   theme: ThemeName;
+  /** Null selects the platform's default. */
+  mapLayer: MapLayer | null;
   stationaryTimeoutMin: number;
   floorHeightM: number;
   /** The barometric offset that the last manual calibration set. */
@@ -21,6 +25,7 @@ export interface Settings {
 export const DEFAULT_SETTINGS: Settings = {
   units: 'metric',
   theme: 'dark',
+  mapLayer: null,
   stationaryTimeoutMin: DEFAULT_TRACKER_CONFIGURATION.stationaryTimeoutMin,
   floorHeightM: DEFAULT_TRACKER_CONFIGURATION.floorHeightM,
   manualAltOffsetM: null,

@@ -1,14 +1,24 @@
 import type { SqlDatabase } from '../platform/database/SqlDatabase';
 import type { RandomSource } from '../platform/system/SystemServices';
 import { FootprintRepository } from './FootprintRepository';
+import { HistoryRepository } from './HistoryRepository';
+import { MapRegionRepository } from './MapRegionRepository';
+import { NavigationRepository } from './NavigationRepository';
 import { prepareDatabase } from './prepareDatabase';
+import { RouteRepository } from './RouteRepository';
 import { SettingsRepository } from './SettingsRepository';
 import { TrackerStateRepository } from './TrackerStateRepository';
+import { WaypointRepository } from './WaypointRepository';
 
 /** The repositories, which share one connection. */
 export interface Storage {
   database: SqlDatabase;
   footprints: FootprintRepository;
+  history: HistoryRepository;
+  mapRegions: MapRegionRepository;
+  navigation: NavigationRepository;
+  routes: RouteRepository;
+  waypoints: WaypointRepository;
   settings: SettingsRepository;
   trackerState: TrackerStateRepository;
 }
@@ -18,6 +28,11 @@ export function openStorage(database: SqlDatabase, random: RandomSource): Storag
   return {
     database,
     footprints: new FootprintRepository(database, random),
+    history: new HistoryRepository(database),
+    mapRegions: new MapRegionRepository(database),
+    navigation: new NavigationRepository(database),
+    routes: new RouteRepository(database),
+    waypoints: new WaypointRepository(database),
     settings: new SettingsRepository(database),
     trackerState: new TrackerStateRepository(database),
   };

@@ -55,6 +55,11 @@ export class UnitFormatter {
     return numberFormat.format(roundsToZero ? 0 : value);
   }
 
+  /** `1 point` or `1,250 points`. The plural of `noun` must end in "s". */
+  formatCount(count: number, noun: string): string {
+    return `${this.formatNumber(count)} ${noun}${count === 1 ? '' : 's'}`;
+  }
+
   /** For altitudes, climbs and accuracies: `1,250 m`. */
   formatAltitude(lengthM: number | null, fractionDigits: number = 0): string {
     if (lengthM === null) return NO_VALUE;

@@ -13,6 +13,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useServices } from '../../ServicesContext';
 import { THEMES, type Theme } from '../../ui/theme';
 import { ThemeContext } from '../../ui/ThemeContext';
+import { FirstLaunchScreen } from '../onboarding/FirstLaunchScreen';
 import { ToastHost } from './ToastHost';
 
 function createNavigationTheme({ colors, isDark }: Theme): NavigationTheme {
@@ -38,7 +39,11 @@ export const RootLayout = observer(function RootLayout(): ReactElement {
         <ThemeProvider value={createNavigationTheme(theme)}>
           {/* The status bar cannot be red, so the Night theme hides it. */}
           <StatusBar style={theme.isDark ? 'light' : 'dark'} hidden={theme.name === 'night'} />
-          <Stack screenOptions={{ headerShown: false }} />
+          {settings.values.consentShownAt === null ? (
+            <FirstLaunchScreen />
+          ) : (
+            <Stack screenOptions={{ headerShown: false }} />
+          )}
           <ToastHost />
         </ThemeProvider>
       </ThemeContext>

@@ -7,8 +7,10 @@ import { Banner } from '../../ui/Banner';
 import { STORAGE_FAILURE_ADVICE } from '../../ui/describeError';
 import { IconButton } from '../../ui/IconButton';
 import { Screen } from '../../ui/Screen';
+import { AccessBanner } from '../onboarding/AccessBanner';
 import { AltitudeFigure } from './AltitudeFigure';
 import { TodayStats } from './TodayStats';
+import { TrackDetails } from './TrackDetails';
 import { TrackingControls } from './TrackingControls';
 import { TrackingStatus } from './TrackingStatus';
 
@@ -34,9 +36,11 @@ export const NowScreen = observer(function NowScreen(): ReactElement {
           message={STORAGE_FAILURE_ADVICE[storageFailure]}
         />
       )}
+      <AccessBanner />
       <TrackingStatus />
       <AltitudeFigure />
       <TodayStats />
+      <TrackDetails />
     </Screen>
   );
 });

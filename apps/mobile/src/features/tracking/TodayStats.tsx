@@ -3,6 +3,7 @@ import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 
 import { useServices } from '../../ServicesContext';
+import { formatFloor } from '../../ui/formatFloor';
 import { formatDuration } from '../../ui/formatTime';
 import { StatGrid } from '../../ui/StatGrid';
 
@@ -11,9 +12,15 @@ export const TodayStats = observer(function TodayStats(): ReactElement {
   const { formatter } = settings;
   const footprint = tracking.todayTotals;
   const { ascentM, distanceM, movingTimeMs } = footprint ?? ZERO_TOTALS;
+  const { floor, indoorClimbM } = tracking.snapshot;
+  const indoorStats = [
+    { label: 'Floor', value: formatFloor(floor) },
+    { label: 'Vertical climb', value: formatter.formatAltitudeChange(indoorClimbM) },
+  ];
   return (
     <StatGrid
       stats={[
+        ...(floor === null ? [] : indoorStats),
         { label: 'Ascent', value: formatter.formatAltitude(ascentM) },
         { label: 'Distance', value: formatter.formatDistance(distanceM) },
         { label: 'Peak', value: formatter.formatAltitude(footprint?.peakM ?? null) },

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useServices } from '../../ServicesContext';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
+import { FloorCalibrationButton } from './FloorCalibrationButton';
 
 export const TrackingControls = observer(function TrackingControls(): ReactElement {
   const { access, tracking } = useServices();
@@ -29,6 +30,7 @@ export const TrackingControls = observer(function TrackingControls(): ReactEleme
           onPress={() => tracking.sendControl('start')}
         />
       )}
+      {tracking.snapshot.floor !== null && <FloorCalibrationButton />}
     </ButtonRow>
   );
 });

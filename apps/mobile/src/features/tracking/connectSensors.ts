@@ -44,7 +44,10 @@ function startSensors(services: CoreServices): () => void {
     { equals: compareStructural },
   );
   tracking.configureTracker(getTrackerConfiguration(services));
-  sensorSource.start((events) => tracking.processEvents(events));
+  sensorSource.start(
+    (events) => tracking.processEvents(events),
+    (error) => platform.diagnostics.logError('readSensors', error),
+  );
 
   const stopSamplingMode = reaction(
     () => ({ samplingMode: tracking.samplingMode, accessStatus: access.status }),
