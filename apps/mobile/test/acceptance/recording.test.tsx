@@ -21,8 +21,9 @@ it('check 1: after a fresh install and 60 m on flat ground, History shows 2 poin
 
   await act(() => phone.simulateLegs({ type: 'walk', distanceM: 60 }));
   await openTab('History');
+  await pressButton(/^Today,/);
 
-  expect(await screen.findAllByRole('button', { name: /Today.*\b2 points/ })).toHaveLength(1);
+  expect(screen.getByLabelText('Points: 2')).toBeOnTheScreen();
 });
 
 it('check 2: the point count does not change during 5 min without motion', async () => {

@@ -1,46 +1,59 @@
 import { router } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '../../ServicesContext';
 import { Banner } from '../../ui/Banner';
 import { STORAGE_FAILURE_ADVICE } from '../../ui/describeError';
 import { IconButton } from '../../ui/IconButton';
 import { Screen } from '../../ui/Screen';
+import { SPACING } from '../../ui/theme';
 import { AccessBanner } from '../onboarding/AccessBanner';
+import { TeamSharingChip } from '../team/TeamSharingChip';
 import { AltitudeFigure } from './AltitudeFigure';
+import { TodayProfile } from './TodayProfile';
 import { TodayStats } from './TodayStats';
 import { TrackDetails } from './TrackDetails';
 import { TrackingControls } from './TrackingControls';
-import { TrackingStatus } from './TrackingStatus';
+import { TrackingStateChip } from './TrackingStateChip';
 
 export const NowScreen = observer(function NowScreen(): ReactElement {
   const { storageFailure } = useServices().tracking;
+  const headerActions = (
+    <>
+      <TrackingStateChip />
+      <IconButton
+        icon="settings-outline"
+        label="Settings"
+        onPress={() => router.push('/settings')}
+      />
+    </>
+  );
   return (
-    <Screen
-      isTab
-      title="Now"
-      headerActions={
-        <IconButton
-          icon="settings-outline"
-          label="Settings"
-          onPress={() => router.push('/settings')}
-        />
-      }
-      footer={<TrackingControls />}
-    >
-      {storageFailure && (
-        <Banner
-          color="danger"
-          title="Your track is not being saved"
-          message={STORAGE_FAILURE_ADVICE[storageFailure]}
-        />
-      )}
-      <AccessBanner />
-      <TrackingStatus />
-      <AltitudeFigure />
-      <TodayStats />
-      <TrackDetails />
+    <Screen isTab title="Now" headerActions={headerActions} footer={<TrackingControls />}>
+      <View style={styles.content}>
+        {storageFailure && (
+          <Banner
+            color="danger"
+            title="Your track is not being saved"
+            message={STORAGE_FAILURE_ADVICE[storageFailure]}
+          />
+        )}
+        <AccessBanner />
+        <TeamSharingChip />
+        <View style={styles.figures}>
+          <AltitudeFigure />
+          <TodayProfile />
+          <TodayStats />
+          <TrackDetails />
+        </View>
+      </View>
     </Screen>
   );
+});
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: SPACING.sm, marginBottom: -SPACING.md },
+  figures: { flexGrow: 1 },
 });

@@ -4,33 +4,66 @@ import type { ReactElement } from 'react';
 import { useServices } from '../../ServicesContext';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
+import { Text } from '../../ui/Text';
 import { FloorCalibrationButton } from './FloorCalibrationButton';
 
-export const TrackingControls = observer(function TrackingControls(): ReactElement {
-  const { access, tracking } = useServices();
-  if (tracking.trackingState === 'paused') {
-    return (
-      <Button
-        label="Resume"
-        icon="play"
-        variant="primary"
-        onPress={() => tracking.sendControl('resume')}
-      />
-    );
-  }
+function Hint({ text }: { text: string }): ReactElement {
   return (
-    <ButtonRow>
-      <Button label="Pause" icon="pause" onPress={() => tracking.sendControl('pause')} />
-      {tracking.trackingState === 'resting' && (
-        <Button
-          label="Start now"
-          icon="play"
-          variant="primary"
-          isDisabled={access.trackerCapabilities.locationAccess === 'none'}
-          onPress={() => tracking.sendControl('start')}
-        />
-      )}
-      {tracking.snapshot.floor !== null && <FloorCalibrationButton />}
-    </ButtonRow>
+    <Text variant="caption" color="secondaryText" isCentered>
+      {text}
+    </Text>
   );
+}
+
+export const TrackingControls = observer(function TrackingControls(): ReactElement | null {
+  const { access, tracking } = useServices();
+  const { trackingState, floor, isInVehicle } = tracking.snapshot;
+  if (access.problem?.preventsRecording) return null;
+
+  const pauseButton = (
+    <Button label="Pause" icon="pause" onPress={() => tracking.sendControl('pause')} />
+  );
+  switch (trackingState) {
+    case 'paused':
+      return (
+        <>
+          <Hint text="Nothing is recorded until you resume." />
+          <Button
+            label="Resume"
+            icon="play"
+            variant="primary"
+            onPress={() => tracking.sendControl('resume')}
+          />
+        </>
+      );
+    case 'resting':
+      return (
+        <>
+          <Hint
+            text={
+              isInVehicle
+                ? 'Rides in a vehicle are not recorded.'
+                : 'Recording starts by itself when you move.'
+            }
+          />
+          <ButtonRow>
+            {pauseButton}
+            <Button
+              label="Start now"
+              icon="play"
+              variant="primary"
+              onPress={() => tracking.sendControl('start')}
+            />
+          </ButtonRow>
+        </>
+      );
+    case 'logging':
+    case 'indoor':
+      return (
+        <ButtonRow>
+          {pauseButton}
+          {floor !== null && <FloorCalibrationButton />}
+        </ButtonRow>
+      );
+  }
 });

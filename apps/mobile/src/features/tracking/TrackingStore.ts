@@ -62,6 +62,7 @@ export class TrackingStore {
       positionDisplayCount: observable,
       isPositionShared: observable,
       trackingState: computed,
+      isGpsWeak: computed,
       lastFix: computed,
       todayFootprint: computed,
       todayPoints: computed,
@@ -75,6 +76,10 @@ export class TrackingStore {
 
   get trackingState(): TrackingState {
     return this.snapshot.trackingState;
+  }
+
+  get isGpsWeak(): boolean {
+    return this.snapshot.isGpsWeak;
   }
 
   get lastFix(): Fix | null {

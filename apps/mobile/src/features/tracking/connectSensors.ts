@@ -24,7 +24,7 @@ function getRecordingStatus({ settings, tracking }: CoreServices): RecordingStat
   const { formatter } = settings;
   const footprint = tracking.todayFootprint;
   return {
-    title: getStateLabel(tracking.trackingState),
+    title: getStateLabel(tracking),
     text: footprint
       ? `Today: ${formatter.formatDistance(footprint.distanceM)}, ${formatter.formatAltitude(footprint.ascentM)} up`
       : 'Nothing recorded yet today',

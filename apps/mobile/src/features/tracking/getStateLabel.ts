@@ -1,4 +1,4 @@
-import type { TrackingState } from '@hiking/tracker';
+import type { TrackerSnapshot, TrackingState } from '@hiking/tracker';
 
 const STATE_LABELS: Record<TrackingState, string> = {
   resting: 'Resting',
@@ -7,6 +7,9 @@ const STATE_LABELS: Record<TrackingState, string> = {
   paused: 'Paused',
 };
 
-export function getStateLabel(trackingState: TrackingState): string {
-  return STATE_LABELS[trackingState];
+export function getStateLabel({
+  trackingState,
+  isGpsWeak,
+}: Pick<TrackerSnapshot, 'trackingState' | 'isGpsWeak'>): string {
+  return isGpsWeak ? 'Weak GPS' : STATE_LABELS[trackingState];
 }
