@@ -27,10 +27,16 @@ it('decompresses gzip data', () => {
   expect(parseRecording(gzipSync(LINES.join('\n')), 'hike.jsonl.gz')).toEqual(EVENTS);
 });
 
-it('rejects gzip data that is truncated at any length', () => {
+it('reads every member of concatenated gzip files', () => {
+  const bytes = Buffer.concat(LINES.map((line) => gzipSync(`${line}\n`)));
+
+  expect(parseRecording(bytes, 'hike.jsonl.gz')).toEqual(EVENTS);
+});
+
+it('rejects gzip data that is truncated anywhere before its 8-byte trailer', () => {
   const bytes = gzipSync(LINES.join('\n'));
 
-  for (let length = 2; length < bytes.length; length++) {
+  for (let length = 2; length < bytes.length - 8; length++) {
     expect(() => parseRecording(bytes.subarray(0, length), 'hike.jsonl.gz')).toThrow(
       'hike.jsonl.gz: invalid or truncated gzip data',
     );

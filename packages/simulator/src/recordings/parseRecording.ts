@@ -1,7 +1,9 @@
-import { gunzipSync, strFromU8 } from 'fflate';
+import { Gunzip } from 'fflate';
 import * as v from 'valibot';
 
 import { type RecordingEvent, RecordingEventSchema } from './RecordingEvent';
+
+const GZIP_HEADER_LENGTH = 10;
 
 /** The message starts with the file name and, for a malformed line, the line number. */
 export class RecordingError extends Error {
@@ -16,19 +18,24 @@ function describeError(error: unknown): string {
   return String(error);
 }
 
-function decompressBytes(bytes: Uint8Array, fileName: string): Uint8Array {
-  const hasGzipSignature = bytes[0] === 0x1f && bytes[1] === 0x8b;
+/** Unlike `gunzipSync`, the stream reads every member of concatenated gzip files. */
+function decompressText(bytes: Uint8Array, fileName: string): string {
+  let text = '';
+  const decoder = new TextDecoder();
   try {
-    return hasGzipSignature ? gunzipSync(bytes) : bytes;
+    if (bytes.length <= GZIP_HEADER_LENGTH) throw new RangeError('No data after the gzip header');
+    new Gunzip((chunk) => (text += decoder.decode(chunk, { stream: true }))).push(bytes, true);
   } catch (error) {
     throw new RecordingError(`${fileName}: invalid or truncated gzip data`, { cause: error });
   }
+  return text;
 }
 
 /** Parses UTF-8 JSON Lines, optionally gzipped. `fileName` is used in error messages only. */
 export function parseRecording(bytes: Uint8Array, fileName: string): RecordingEvent[] {
-  const lines = strFromU8(decompressBytes(bytes, fileName)).split(/\r\n|\r|\n/);
-  return lines.flatMap((line, lineIndex) => {
+  const hasGzipSignature = bytes[0] === 0x1f && bytes[1] === 0x8b;
+  const text = hasGzipSignature ? decompressText(bytes, fileName) : new TextDecoder().decode(bytes);
+  return text.split(/\r\n|\r|\n/).flatMap((line, lineIndex) => {
     // trim() also removes a byte order mark.
     const json = line.trim();
     if (json === '') return [];
