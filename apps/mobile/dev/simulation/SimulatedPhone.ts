@@ -5,6 +5,7 @@ import type { DeviceAccessStatus } from '../../src/platform/access/DeviceAccess'
 import type { PlatformServices } from '../../src/platform/PlatformServices';
 import { FakeDeviceAccess } from '../fakes/FakeDeviceAccess';
 import { FakeClock, FakeDeviceState } from '../fakes/FakeSystemServices';
+import { SimulatedHeadingSource } from './SimulatedHeadingSource';
 import { SimulatedSensorSource } from './SimulatedSensorSource';
 
 interface SimulatedPhoneOptions {
@@ -25,11 +26,12 @@ export class SimulatedPhone {
     this.deviceAccess,
     this.deviceState,
   );
+  private readonly headingSource = new SimulatedHeadingSource();
   /** Each step delivers the events of one simulated second. */
   private timeline: Iterator<void> | null = null;
 
   constructor(hostPlatform: PlatformServices, options: SimulatedPhoneOptions) {
-    const { clock, deviceAccess, deviceState, sensorSource } = this;
+    const { clock, deviceAccess, deviceState, headingSource, sensorSource } = this;
     clock.nowMs = options.startMs;
     clock.timeZone = options.timeZone;
     deviceAccess.status = { ...deviceAccess.status, ...options.access };
@@ -38,6 +40,7 @@ export class SimulatedPhone {
       clock,
       deviceAccess,
       deviceState,
+      headingSource,
       sensorSource,
     });
   }
@@ -73,6 +76,7 @@ export class SimulatedPhone {
     for (const sample of generateTruth({ ...scenario, start })) {
       this.clock.nowMs = sample.t;
       this.sensorSource.emitSample(sample);
+      this.headingSource.emitSample(sample);
       yield;
     }
   }
