@@ -33,10 +33,10 @@ it('reads every member of concatenated gzip files', () => {
   expect(parseRecording(bytes, 'hike.jsonl.gz')).toEqual(EVENTS);
 });
 
-it('rejects gzip data that is truncated anywhere before its 8-byte trailer', () => {
+it('rejects gzip data that is truncated at any length', () => {
   const bytes = gzipSync(LINES.join('\n'));
 
-  for (let length = 2; length < bytes.length - 8; length++) {
+  for (let length = 2; length < bytes.length; length++) {
     expect(() => parseRecording(bytes.subarray(0, length), 'hike.jsonl.gz')).toThrow(
       'hike.jsonl.gz: invalid or truncated gzip data',
     );
