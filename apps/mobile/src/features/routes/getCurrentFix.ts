@@ -2,7 +2,7 @@ import type { Fix } from '@hiking/tracker';
 
 import type { CoreServices } from '../../CoreServices';
 
-const MAX_FIX_AGE_MS = 2 * 60_000;
+const MAX_FIX_AGE_MS = 30_000;
 
 /** Returns the last fix, unless it is too old to stand for the hiker's position. */
 export function getCurrentFix({

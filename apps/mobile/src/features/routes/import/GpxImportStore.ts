@@ -54,6 +54,11 @@ export class GpxImportStore {
     fileSystem.deleteEntry(fileSystem.dataDirectoryUri.replace(/[^/]+$/, 'Inbox'));
   }
 
+  /** Leaves a running import alone. */
+  dismissOutcome(): void {
+    if (this.state.status !== 'running') this.resetImport();
+  }
+
   /** Cancels a running import, or dismisses the outcome of the last one. */
   resetImport(): void {
     this.abortController?.abort();

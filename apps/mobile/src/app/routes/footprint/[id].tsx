@@ -1,0 +1,1 @@
+export { FootprintRouteScreen as default } from '../../../features/routes/screens/FootprintRouteScreen';

@@ -1,0 +1,1 @@
+export { OpenedFileScreen as default } from '../../features/routes/screens/OpenedFileScreen';

@@ -1,0 +1,1 @@
+export { WaypointScreen as default } from '../../features/waypoints/WaypointScreen';

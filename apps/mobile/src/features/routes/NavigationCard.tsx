@@ -1,0 +1,103 @@
+import { type Href, router } from 'expo-router';
+import { observer } from 'mobx-react-lite';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useServices } from '../../ServicesContext';
+import { Icon, type IconName } from '../../ui/Icon';
+import type { Stat } from '../../ui/StatGrid';
+import { Text } from '../../ui/Text';
+import { type ColorName, RADIUS, SPACING } from '../../ui/theme';
+import { useTheme } from '../../ui/ThemeContext';
+import { Touchable } from '../../ui/Touchable';
+import { useLivePosition } from '../tracking/useLivePosition';
+import { listWaypointStats } from '../waypoints/listWaypointStats';
+import { describeFixProblem } from './describeFixProblem';
+import { describeGuidance } from './describeGuidance';
+import { listNavigationStats } from './listNavigationStats';
+
+/** The Now screen's summary of the target waypoint or the followed route. */
+export const NavigationCard = observer(function NavigationCard(): ReactElement | null {
+  const services = useServices();
+  const { guidance, routeName } = services.navigation;
+  const waypoint = services.waypoints.target;
+
+  if (waypoint) {
+    return (
+      <Card
+        href={`/waypoints/${waypoint.id}`}
+        icon="flag"
+        color="info"
+        name={waypoint.name}
+        status={describeFixProblem(services) ?? 'Waypoint'}
+        stats={listWaypointStats(services, waypoint)}
+      />
+    );
+  }
+  if (!guidance || routeName === null) return null;
+  const isOffRoute = guidance.phase === 'offRoute';
+  return (
+    <Card
+      href="/routes/following"
+      icon={isOffRoute ? 'warning' : 'navigate'}
+      color={isOffRoute ? 'danger' : 'info'}
+      name={routeName}
+      status={
+        describeFixProblem(services) ?? describeGuidance(guidance, services.settings.formatter)
+      }
+      stats={listNavigationStats(services)}
+    />
+  );
+});
+
+interface CardProps {
+  href: Href;
+  icon: IconName;
+  color: ColorName;
+  name: string;
+  status: string;
+  stats: readonly Stat[];
+}
+
+function Card({ href, icon, color, name, status, stats }: CardProps): ReactElement {
+  useLivePosition();
+  const { colors } = useTheme();
+  const spokenStats = stats.map(({ label, value }) => `${label}: ${value}`);
+  return (
+    <Touchable
+      label={[name, status, ...spokenStats].join(', ')}
+      onPress={() => router.push(href)}
+      style={[styles.card, { backgroundColor: colors.surface }]}
+    >
+      <View style={styles.header}>
+        <Icon name={icon} size={16} color={color} />
+        <Text variant="callout" color={color} style={styles.status}>
+          {status}
+        </Text>
+        <Text variant="callout" color="secondaryText" numberOfLines={1} style={styles.name}>
+          {name}
+        </Text>
+        <Icon name="chevron-forward" size={16} color="secondaryText" />
+      </View>
+      <View style={styles.stats}>
+        {stats.map(({ label, value }) => (
+          <View key={label} style={styles.stat}>
+            <Text variant="caption" color="secondaryText">
+              {label}
+            </Text>
+            <Text variant="headline">{value}</Text>
+          </View>
+        ))}
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.sm, padding: SPACING.md, borderRadius: RADIUS.surface },
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  status: { flexShrink: 1, fontWeight: '600' },
+  name: { flex: 1, textAlign: 'right' },
+  stats: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  stat: { flexGrow: 1 },
+});

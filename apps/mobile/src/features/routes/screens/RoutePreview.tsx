@@ -1,0 +1,71 @@
+import { ZERO_TOTALS } from '@hiking/tracker';
+import { observer } from 'mobx-react-lite';
+import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
+
+import { useServices } from '../../../ServicesContext';
+import type { FollowedRoute } from '../../../storage/NavigationRepository';
+import { Button } from '../../../ui/Button';
+import { formatDuration } from '../../../ui/formatTime';
+import { Screen } from '../../../ui/Screen';
+import { Section } from '../../../ui/Section';
+import { SwitchRow } from '../../../ui/SwitchRow';
+import { measureRoute } from '../geometry/measureRoute';
+import { estimateWalkingTimeMs } from '../guidance/estimateWalkingTimeMs';
+import { useStartFollowing } from '../useStartFollowing';
+import { DownloadMapRow } from './DownloadMapRow';
+import { RouteOverview } from './RouteOverview';
+
+interface RoutePreviewProps extends Omit<FollowedRoute, 'isReversed'> {
+  headerActions?: ReactNode;
+  /** Shown above the map. */
+  children?: ReactNode;
+}
+
+/** The screen on which the hiker inspects a route, chooses the direction and starts following. */
+export const RoutePreview = observer(function RoutePreview({
+  headerActions,
+  children,
+  ...route
+}: RoutePreviewProps): ReactElement {
+  const { navigation, settings } = useServices();
+  const startFollowing = useStartFollowing();
+  const [isReversed, setIsReversed] = useState(false);
+  const { name, segments } = route;
+  const { totals, vertices } = useMemo(
+    () => measureRoute(segments, isReversed),
+    [segments, isReversed],
+  );
+
+  const { formatter } = settings;
+  const effort = { distanceM: totals.distanceM, ascentM: totals.ascentM ?? 0 };
+  const stats = [
+    { label: 'Distance', value: formatter.formatDistance(totals.distanceM) },
+    { label: 'Typical time', value: formatDuration(estimateWalkingTimeMs(effort, ZERO_TOTALS)) },
+    { label: 'Ascent', value: formatter.formatAltitude(totals.ascentM) },
+    { label: 'Descent', value: formatter.formatAltitude(totals.descentM) },
+  ];
+  const followButton = (
+    <Button
+      label={isReversed ? 'Follow in reverse' : 'Follow'}
+      icon="navigate"
+      variant="primary"
+      onPress={() => startFollowing(() => navigation.followRoute({ ...route, isReversed }))}
+    />
+  );
+
+  return (
+    <Screen title={name} headerActions={headerActions} footer={followButton}>
+      {children}
+      <RouteOverview vertices={vertices} stats={stats} />
+      <Section>
+        <SwitchRow
+          icon="swap-horizontal"
+          title="Reverse direction"
+          isOn={isReversed}
+          onChange={setIsReversed}
+        />
+        <DownloadMapRow name={name} vertices={vertices} />
+      </Section>
+    </Screen>
+  );
+});
