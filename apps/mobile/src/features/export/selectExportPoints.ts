@@ -1,11 +1,9 @@
-import { computeDistanceM, groupSegments, type SegmentGroup } from '@hiking/tracker';
+import { estimateDistanceM, groupSegments } from '@hiking/tracker';
 
 import type { Footprint, TrackPoint } from '../../storage/Footprint';
+import { createFullRange, type PointRange } from '../charts/PointRange';
 
 export const HIDDEN_RADIUS_M = 200;
-
-/** Both indexes are included. */
-export type PointRange = Pick<SegmentGroup, 'firstPointIndex' | 'lastPointIndex'>;
 
 export interface ExportSelection {
   /** Defaults to the whole footprint. */
@@ -17,7 +15,7 @@ export interface ExportSelection {
 /** Starts a new segment after omitted points, so that no line crosses the hidden area. */
 function omitPointsNear(ends: readonly TrackPoint[], points: readonly TrackPoint[]): TrackPoint[] {
   const visiblePoints = points.filter((point) =>
-    ends.every((end) => computeDistanceM(end, point) > HIDDEN_RADIUS_M),
+    ends.every((end) => estimateDistanceM(end, point) > HIDDEN_RADIUS_M),
   );
   let segmentIndex = -1;
   return visiblePoints.map((point, index) => {
@@ -36,7 +34,7 @@ function omitPointsNear(ends: readonly TrackPoint[], points: readonly TrackPoint
 export function selectExportPoints(
   footprint: Footprint,
   points: readonly TrackPoint[],
-  { range = { firstPointIndex: 0, lastPointIndex: points.length - 1 }, hidesEnds }: ExportSelection,
+  { range = createFullRange(points), hidesEnds }: ExportSelection,
 ): TrackPoint[] {
   const rangePoints = points.slice(range.firstPointIndex, range.lastPointIndex + 1);
   if (!hidesEnds) return rangePoints;

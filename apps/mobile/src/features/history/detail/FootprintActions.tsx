@@ -1,0 +1,30 @@
+import { useState, type ReactElement } from 'react';
+
+import type { Footprint } from '../../../storage/Footprint';
+import { ListRow } from '../../../ui/ListRow';
+import { navigateBack } from '../../../ui/navigateBack';
+import { Section } from '../../../ui/Section';
+import { DeleteFootprintDialog } from '../DeleteFootprintDialog';
+
+export function FootprintActions({ footprint }: { footprint: Footprint }): ReactElement {
+  const [isDeleteDialogOpen, setDeleteDialogOpen] = useState(false);
+  return (
+    <>
+      <Section>
+        <ListRow
+          title="Delete"
+          icon="trash-outline"
+          color="danger"
+          onPress={() => setDeleteDialogOpen(true)}
+        />
+      </Section>
+      {isDeleteDialogOpen && (
+        <DeleteFootprintDialog
+          footprint={footprint}
+          onDeleted={navigateBack}
+          onClose={() => setDeleteDialogOpen(false)}
+        />
+      )}
+    </>
+  );
+}
