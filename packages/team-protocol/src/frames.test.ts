@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { MAX_FRAME_BYTES, parseClientFrame, parseRelayFrame } from './frames';
 

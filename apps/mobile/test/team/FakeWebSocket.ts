@@ -1,0 +1,34 @@
+/** A socket whose events the test fires. Like React Native's, it throws when sent to too early. */
+export class FakeWebSocket {
+  readonly createdAt = Date.now();
+  readonly sentFrames: { channel: string; event: string; payload: object }[] = [];
+  readonly close = jest.fn();
+  onopen: (() => void) | null = null;
+  onmessage: ((event: { data: unknown }) => void) | null = null;
+  onclose: (() => void) | null = null;
+
+  private isOpen = false;
+
+  send(text: string) {
+    if (!this.isOpen) throw new Error('INVALID_STATE_ERR');
+    this.sentFrames.push(JSON.parse(text));
+  }
+
+  emitOpen() {
+    this.isOpen = true;
+    this.onopen?.();
+  }
+
+  emitFrame(event: string, payload = {}, channel: string | null = 'team:ABC234') {
+    this.onmessage?.({ data: JSON.stringify({ channel, event, payload }) });
+  }
+
+  emitClose() {
+    this.onclose?.();
+  }
+
+  acceptJoin() {
+    this.emitOpen();
+    this.emitFrame('joined');
+  }
+}
