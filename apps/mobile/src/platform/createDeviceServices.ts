@@ -7,11 +7,13 @@ import { DATABASE_FILE_NAME } from './database/SqlDatabase';
 import { DiagnosticsLog } from './diagnostics/DiagnosticsLog';
 import { logUncaughtErrors } from './diagnostics/logUncaughtErrors';
 import { createDeviceFileSystem } from './files/createDeviceFileSystem';
+import { createDeviceTileServices } from './maps/createDeviceTileServices';
 import { createDeviceNotifier } from './notifications/createDeviceNotifier';
 import type { PlatformServices } from './PlatformServices';
 import { createAndroidSensorSource } from './sensors/createAndroidSensorSource';
 import { createIosSensorSource } from './sensors/createIosSensorSource';
 import { createDeviceSystemServices } from './system/createDeviceSystemServices';
+import { createDeviceTeamRelay } from './team/createDeviceTeamRelay';
 
 const IS_IOS = Platform.OS === 'ios';
 
@@ -43,5 +45,7 @@ export function createDeviceServices(): PlatformServices {
     sensorSource: IS_IOS ? createIosSensorSource(notifier) : createAndroidSensorSource(notifier),
     deviceAccess: createDeviceAccess(notifier),
     notifier,
+    teamRelay: createDeviceTeamRelay(systemServices),
+    tiles: createDeviceTileServices(),
   };
 }

@@ -72,7 +72,9 @@ export function createAndroidSensorSource(notifier: Notifier): SensorSource {
     }
     nativeModule.setActivityUpdatesEnabled(true).catch(reportError);
     nativeModule.setAutomaticStartEnabled(isRecordingEnabled()).catch(reportError);
-    watchdog.setEnabled(requiredState === 'active' && isRecordingEnabled());
+    const canRecordInBackground =
+      isRecordingEnabled() && nativeModule.hasBackgroundLocationPermission();
+    watchdog.setEnabled(requiredState === 'active' && canRecordInBackground);
     updateSensors();
   }
 
