@@ -64,6 +64,13 @@ module.exports = {
     createNodeProject('node', ['**/*.test.ts'], ['ios', 'android', ...EXTRA_SUITES]),
     createNativeProject('ios', iosPreset, ['**/*.test.tsx']),
     createNativeProject('android', androidPreset, ['**/test/acceptance/*.test.tsx']),
-    ...EXTRA_SUITES.map((suite) => createNodeProject(suite, [`**/*.${suite}.test.ts`])),
+    createNodeProject('conformance', ['**/*.conformance.test.ts']),
+    createNodeProject('stress', ['**/*.stress.test.ts']),
+    createNodeProject('build', ['**/*.build.test.ts']),
+    {
+      ...createNodeProject('browser', ['**/*.browser.test.ts']),
+      globalSetup: '<rootDir>/apps/mobile/test/browser/startPreviewServer.ts',
+      globalTeardown: '<rootDir>/apps/mobile/test/browser/stopPreviewServer.ts',
+    },
   ],
 };

@@ -28,4 +28,4 @@ export const AltitudeFigure = observer(function AltitudeFigure(): ReactElement {
   );
 });
 
-const styles = StyleSheet.create({ figure: { flexGrow: 1, justifyContent: 'center' } });
+const styles = StyleSheet.create({ figure: { flexGrow: 0.2, justifyContent: 'center' } });

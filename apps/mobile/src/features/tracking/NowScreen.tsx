@@ -10,6 +10,7 @@ import { IconButton } from '../../ui/IconButton';
 import { Screen } from '../../ui/Screen';
 import { SPACING } from '../../ui/theme';
 import { AccessBanner } from '../onboarding/AccessBanner';
+import { NavigationCard } from '../routes/NavigationCard';
 import { TeamSharingChip } from '../team/TeamSharingChip';
 import { AltitudeFigure } from './AltitudeFigure';
 import { TodayProfile } from './TodayProfile';
@@ -23,6 +24,7 @@ export const NowScreen = observer(function NowScreen(): ReactElement {
   const headerActions = (
     <>
       <TrackingStateChip />
+      <IconButton icon="trail-sign-outline" label="Routes" onPress={() => router.push('/routes')} />
       <IconButton
         icon="settings-outline"
         label="Settings"
@@ -42,6 +44,7 @@ export const NowScreen = observer(function NowScreen(): ReactElement {
         )}
         <AccessBanner />
         <TeamSharingChip />
+        <NavigationCard />
         <View style={styles.figures}>
           <AltitudeFigure />
           <TodayProfile />

@@ -1,10 +1,11 @@
 import { observer } from 'mobx-react-lite';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '../../ServicesContext';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
+import { useLayoutSize } from '../../ui/useLayoutSize';
 import { ElevationSparkline } from '../charts/ElevationSparkline';
 
 const MIN_PROFILE_HEIGHT = 56;
@@ -12,10 +13,10 @@ const MIN_PROFILE_HEIGHT = 56;
 /** Fills the space that the figures leave, and is omitted when that is too little. */
 export const TodayProfile = observer(function TodayProfile(): ReactElement {
   const { todayPoints } = useServices().tracking;
-  const [height, setHeight] = useState(0);
+  const { size, onLayout } = useLayoutSize();
   return (
-    <View style={styles.space} onLayout={(event) => setHeight(event.nativeEvent.layout.height)}>
-      {height >= MIN_PROFILE_HEIGHT && (
+    <View style={styles.space} onLayout={onLayout}>
+      {size && size.height >= MIN_PROFILE_HEIGHT && (
         <View style={styles.profile}>
           {todayPoints.length > 1 ? (
             <ElevationSparkline points={todayPoints} />
