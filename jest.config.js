@@ -51,6 +51,7 @@ function createNativeProject(platform, preset, testMatch) {
       'react-native-gesture-handler/jestSetup.js',
       '@shopify/react-native-skia/jestSetup.js',
     ],
+    transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: [
       packagePattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES}|`),
       ...otherPatterns,
