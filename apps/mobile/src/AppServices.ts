@@ -6,6 +6,8 @@ import {
   createNavigationServices,
   type NavigationServices,
 } from './features/routes/createNavigationServices';
+import { DaylightStore } from './features/safety/daylight/DaylightStore';
+import { StormAlertStore } from './features/safety/storm/StormAlertStore';
 import { TeamStore } from './features/team/TeamStore';
 import { connectSensors } from './features/tracking/connectSensors';
 import type { PlatformServices } from './platform/PlatformServices';
@@ -13,8 +15,10 @@ import type { PlatformServices } from './platform/PlatformServices';
 /** Every store of the app. They live outside React, because the OS can start the app without UI. */
 export interface AppServices extends CoreServices, NavigationServices {
   compass: CompassStore;
+  daylight: DaylightStore;
   history: HistoryStore;
   offlineMaps: OfflineMapStore;
+  stormAlert: StormAlertStore;
   team: TeamStore;
 }
 
@@ -22,10 +26,16 @@ export interface AppServices extends CoreServices, NavigationServices {
 export function createAppServices(platform: PlatformServices): AppServices {
   const core = createCoreServices(platform);
   const navigationServices = createNavigationServices(core);
-  const compass = new CompassStore();
-  const history = new HistoryStore(core);
-  const offlineMaps = new OfflineMapStore(core.platform, core.storage.mapRegions);
-  const team = new TeamStore(core);
+  const services = {
+    ...core,
+    ...navigationServices,
+    compass: new CompassStore(),
+    daylight: new DaylightStore(core, navigationServices.navigation),
+    history: new HistoryStore(core),
+    offlineMaps: new OfflineMapStore(core.platform, core.storage.mapRegions),
+    stormAlert: new StormAlertStore(core),
+    team: new TeamStore(core),
+  };
   connectSensors(core);
-  return { ...core, ...navigationServices, compass, history, offlineMaps, team };
+  return services;
 }

@@ -2,12 +2,12 @@ import type { SqlDatabase } from '../platform/database/SqlDatabase';
 import type { RandomSource } from '../platform/system/SystemServices';
 import { FootprintRepository } from './FootprintRepository';
 import { HistoryRepository } from './HistoryRepository';
+import { JsonStateRepository } from './JsonStateRepository';
 import { MapRegionRepository } from './MapRegionRepository';
 import { NavigationRepository } from './NavigationRepository';
 import { prepareDatabase } from './prepareDatabase';
 import { RouteRepository } from './RouteRepository';
 import { SettingsRepository } from './SettingsRepository';
-import { TrackerStateRepository } from './TrackerStateRepository';
 import { WaypointRepository } from './WaypointRepository';
 
 /** The repositories, which share one connection. */
@@ -20,7 +20,8 @@ export interface Storage {
   routes: RouteRepository;
   waypoints: WaypointRepository;
   settings: SettingsRepository;
-  trackerState: TrackerStateRepository;
+  stormAlertState: JsonStateRepository;
+  trackerState: JsonStateRepository;
 }
 
 export function openStorage(database: SqlDatabase, random: RandomSource): Storage {
@@ -34,6 +35,7 @@ export function openStorage(database: SqlDatabase, random: RandomSource): Storag
     routes: new RouteRepository(database),
     waypoints: new WaypointRepository(database),
     settings: new SettingsRepository(database),
-    trackerState: new TrackerStateRepository(database),
+    stormAlertState: new JsonStateRepository(database, 'stormAlertState'),
+    trackerState: new JsonStateRepository(database, 'trackerState'),
   };
 }

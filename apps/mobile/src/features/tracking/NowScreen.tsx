@@ -11,6 +11,8 @@ import { Screen } from '../../ui/Screen';
 import { SPACING } from '../../ui/theme';
 import { AccessBanner } from '../onboarding/AccessBanner';
 import { NavigationCard } from '../routes/NavigationCard';
+import { ConditionsLine } from '../safety/ConditionsLine';
+import { SafetyBanners } from '../safety/SafetyBanners';
 import { TeamSharingChip } from '../team/TeamSharingChip';
 import { AltitudeFigure } from './AltitudeFigure';
 import { TodayProfile } from './TodayProfile';
@@ -43,13 +45,24 @@ export const NowScreen = observer(function NowScreen(): ReactElement {
           />
         )}
         <AccessBanner />
+        <SafetyBanners />
         <TeamSharingChip />
         <NavigationCard />
         <View style={styles.figures}>
           <AltitudeFigure />
           <TodayProfile />
           <TodayStats />
-          <TrackDetails />
+          <View style={styles.details}>
+            <View style={styles.detailLines}>
+              <TrackDetails />
+              <ConditionsLine />
+            </View>
+            <IconButton
+              icon="locate-outline"
+              label="My position"
+              onPress={() => router.push('/position')}
+            />
+          </View>
         </View>
       </View>
     </Screen>
@@ -59,4 +72,6 @@ export const NowScreen = observer(function NowScreen(): ReactElement {
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: SPACING.sm, marginBottom: -SPACING.md },
   figures: { flexGrow: 1 },
+  details: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACING.md },
+  detailLines: { flex: 1, gap: 2 },
 });
