@@ -2,11 +2,13 @@ import { type ConfigPlugin, withAppDelegate } from 'expo/config-plugins';
 
 const ANCHOR = '    reactNativeFactory = factory\n';
 
-// In a debug build, the development launcher decides which bundle starts.
+// In a debug build, the development launcher decides which bundle starts. `isStarted` also reads as
+// false before the first unlock after a reboot, when the database could not be opened.
 const START_WITHOUT_SCENE = `
 #if !DEBUG
     DispatchQueue.main.asyncAfter(deadline: .now() + 1) {
-      if application.connectedScenes.isEmpty {
+      let isStarted = UserDefaults.standard.bool(forKey: "HikingSensors.isStarted")
+      if isStarted && application.connectedScenes.isEmpty {
         factory.rootViewFactory.initializeReactHost(
           launchOptions: nil,
           bundleConfiguration: factory.bundleConfiguration,

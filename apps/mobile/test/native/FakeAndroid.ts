@@ -111,7 +111,7 @@ export class FakeAndroid extends FakeOperatingSystem {
   }
 
   sendEvent(event: AndroidEvent) {
-    if (this.isDeliveryStarted) this.emitter.emit('onEvent', event);
+    if (this.isDeliveryStarted) this.emitter.emit('onHikingSensorEvent', event);
   }
 
   protected deliverSamples(truth: TruthSample) {

@@ -119,9 +119,9 @@ export class FakeIos extends FakeOperatingSystem {
       const secondsSinceBoot = (event.t / 1000) % 86_400;
       this.emitter.emit('barometer', { pressure: event.pressureHPa, timestamp: secondsSinceBoot });
     } else if (event.type === 'activity' && hasMotionAccess && this.isActivityEnabled) {
-      this.emitter.emit('onEvent', event);
+      this.emitter.emit('onHikingSensorEvent', event);
     } else if (event.type === 'tick' && this.areTicksEnabled) {
-      this.emitter.emit('onEvent', event);
+      this.emitter.emit('onHikingSensorEvent', event);
     }
   }
 

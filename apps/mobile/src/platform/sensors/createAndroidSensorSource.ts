@@ -112,7 +112,7 @@ export function createAndroidSensorSource(notifier: Notifier): SensorSource {
       eventListener = onEvents;
       errorListener = onError;
       subscriptions = [
-        nativeModule.addListener('onEvent', handleNativeEvent),
+        nativeModule.addListener('onHikingSensorEvent', handleNativeEvent),
         // A service start that Android refused in the background succeeds in the foreground.
         AppState.addEventListener('change', applyConfiguration),
       ];

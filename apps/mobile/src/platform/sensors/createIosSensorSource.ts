@@ -77,7 +77,7 @@ export function createIosSensorSource(notifier: Notifier): SensorSource {
     start(onEvents, onError) {
       eventListener = onEvents;
       errorListener = onError;
-      nativeSubscription = nativeModule.addListener('onEvent', handleNativeEvent);
+      nativeSubscription = nativeModule.addListener('onHikingSensorEvent', handleNativeEvent);
       queue.enqueue(() => nativeModule.setTicksEnabled(true));
       handleFixes(pendingFixes.splice(0));
     },
