@@ -1,23 +1,22 @@
-import { tickStep, ticks } from 'd3-array';
+import { range } from 'd3-array';
 
 import type { UnitFormatter } from '../../../ui/UnitFormatter';
 import type { Tick } from './Tick';
 
-/** d3 rounds the step down by up to this factor. */
-const MAX_STEP_REDUCTION = Math.sqrt(2.5);
+/** In kilometers or miles. */
+const STEPS = [0.1, 0.2, 0.5, 1, 2, 3, 5, 10, 20, 30, 50, 100, 200, 500, 1000];
 
-/** Returns round distances up to `distanceM` in kilometers or miles, at least `minStepM` apart. */
+/** Returns round distances from 0 to `distanceM`, at least `minStepM` apart. */
 export function createDistanceTicks(
   distanceM: number,
   minStepM: number,
   formatter: UnitFormatter,
 ): Tick[] {
   const { lengthM, symbol } = formatter.longUnit;
-  const distance = distanceM / lengthM;
-  const intervalCount = distanceM / (minStepM * MAX_STEP_REDUCTION);
-  const fractionDigits = Math.max(0, -Math.floor(Math.log10(tickStep(0, distance, intervalCount))));
-  return ticks(0, distance, intervalCount).map((tickDistance) => ({
-    value: tickDistance * lengthM,
-    label: `${formatter.formatNumber(tickDistance, fractionDigits)} ${symbol}`,
+  const minStep = minStepM / lengthM;
+  const step = STEPS.find((candidate) => candidate >= minStep) ?? Math.ceil(minStep);
+  return range(Math.floor(distanceM / lengthM / step) + 1).map((stepIndex) => ({
+    value: stepIndex * step * lengthM,
+    label: `${formatter.formatNumber(stepIndex * step, step < 1 ? 1 : 0)} ${symbol}`,
   }));
 }

@@ -25,7 +25,7 @@ function computeControlPoint(
   opposite: CanvasPoint,
   point: CanvasPoint,
   target: CanvasPoint,
-): [x: number, y: number] {
+): CanvasPoint {
   const isExtreme = (point.y - opposite.y) * (target.y - point.y) < 0 || target.y === point.y;
   const offsetX = (TENSION * (target.x - opposite.x)) / 3;
   const offsetY = isExtreme ? 0 : (TENSION * (target.y - opposite.y)) / 3;
@@ -34,22 +34,23 @@ function computeControlPoint(
     offsetX === 0 ? 1 : (target.x - point.x) / offsetX,
     offsetY === 0 ? 1 : (target.y - point.y) / offsetY,
   );
-  return [point.x + offsetX * lengthFactor, point.y + offsetY * lengthFactor];
+  return { x: point.x + offsetX * lengthFactor, y: point.y + offsetY * lengthFactor };
 }
 
 /** Connects `points` into one contour. A step holds its level, then rises or falls vertically. */
 export function createLineCommands(points: readonly LinePoint[]): PathCommand[] {
-  return points.flatMap((end, index) => {
+  const commands: PathCommand[] = [];
+  points.forEach((end, index) => {
     const start = points[index - 1];
-    if (!start) return [[PATH_VERBS.move, end.x, end.y]];
-    if (end.isStep) {
-      return [
-        [PATH_VERBS.line, end.x, start.y],
-        [PATH_VERBS.line, end.x, end.y],
-      ];
+    if (!start) {
+      commands.push([PATH_VERBS.move, end.x, end.y]);
+    } else if (end.isStep) {
+      commands.push([PATH_VERBS.line, end.x, start.y], [PATH_VERBS.line, end.x, end.y]);
+    } else {
+      const first = computeControlPoint(points[index - 2] ?? start, start, end);
+      const second = computeControlPoint(points[index + 1] ?? end, end, start);
+      commands.push([PATH_VERBS.cubic, first.x, first.y, second.x, second.y, end.x, end.y]);
     }
-    const startControl = computeControlPoint(points[index - 2] ?? start, start, end);
-    const endControl = computeControlPoint(points[index + 1] ?? end, end, start);
-    return [[PATH_VERBS.cubic, ...startControl, ...endControl, end.x, end.y]];
   });
+  return commands;
 }

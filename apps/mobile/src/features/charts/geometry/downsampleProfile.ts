@@ -8,6 +8,15 @@ interface Column {
   last: ProfileSample;
 }
 
+function appendColumn(samples: ProfileSample[], { first, lowest, highest, last }: Column): void {
+  const earlierExtreme = lowest.x <= highest.x ? lowest : highest;
+  const laterExtreme = earlierExtreme === lowest ? highest : lowest;
+  samples.push(first);
+  if (earlierExtreme !== first) samples.push(earlierExtreme);
+  if (laterExtreme !== earlierExtreme) samples.push(laterExtreme);
+  if (last !== laterExtreme) samples.push(last);
+}
+
 /**
  * Keeps the first, lowest, highest and last sample of each `columnWidth` along x, so that peaks,
  * valleys, segment ends and the level between two steps are all drawn where they were recorded.
@@ -33,7 +42,8 @@ export function downsampleProfile(
       columns.push(column);
     }
   }
-  return columns.flatMap(({ first, lowest, highest, last }) =>
-    [...new Set([first, lowest, highest, last])].sort((left, right) => left.x - right.x),
-  );
+
+  const keptSamples: ProfileSample[] = [];
+  for (const completeColumn of columns) appendColumn(keptSamples, completeColumn);
+  return keptSamples;
 }
