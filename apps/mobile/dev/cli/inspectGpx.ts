@@ -1,23 +1,18 @@
-import { closeSync, fstatSync, openSync, readSync } from 'node:fs';
 import path from 'node:path';
 
 import { countGpxPoints, type GpxContent, readGpx } from '@hiking/gpx';
+
+import { openFileForReading } from '../node/createNodeFileSystem';
 
 const USAGE = 'Usage: npm run --silent inspect-gpx -- FILE...';
 
 function readGpxFile(file: string): GpxContent {
   // npm runs scripts in the repository root, and sets INIT_CWD to the caller's directory.
-  const descriptor = openSync(path.resolve(process.env.INIT_CWD ?? '', file), 'r');
+  const handle = openFileForReading(path.resolve(process.env.INIT_CWD ?? '', file));
   try {
-    return readGpx({
-      sizeBytes: fstatSync(descriptor).size,
-      readBytes(offset, length) {
-        const bytes = new Uint8Array(length);
-        return bytes.subarray(0, readSync(descriptor, bytes, 0, length, offset));
-      },
-    });
+    return readGpx(handle);
   } finally {
-    closeSync(descriptor);
+    handle.close();
   }
 }
 

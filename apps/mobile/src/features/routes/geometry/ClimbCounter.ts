@@ -10,6 +10,12 @@ export class ClimbCounter {
   /** 1 while climbing, -1 while descending, and 0 before either is confirmed. */
   private direction = 0;
 
+  /** The difference between the previous altitude and the next one is not counted. */
+  startSeries(): void {
+    this.extremeAltM = null;
+    this.direction = 0;
+  }
+
   addAltitude(altM: number): void {
     this.extremeAltM ??= altM;
     const changeM = altM - this.extremeAltM;

@@ -43,6 +43,7 @@ export function measureRoute(segments: RouteSegments, isReversed: boolean = fals
   function measureSegment(points: readonly RoutePoint[], segmentIndex: number): RouteVertex[] {
     const vertices: RouteVertex[] = [];
     let previousPlanar: PlanarPoint | null = null;
+    climbs.startSeries();
     points.forEach((point, index) => {
       const planar = projectPosition(point, originLon);
       const lengthM = computePlanarDistanceM(previousPlanar ?? planar, planar);
