@@ -7,10 +7,11 @@ import { useServices } from '../../ServicesContext';
 import { Figure } from '../../ui/Figure';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
+import { useObservedWhileVisible } from '../../ui/useObservedWhileVisible';
 
 export const AltitudeFigure = observer(function AltitudeFigure(): ReactElement {
   const { settings, time, tracking } = useServices();
-  const { altM, isAltitudeApproximate } = tracking.snapshot;
+  const { altM, isAltitudeApproximate } = useObservedWhileVisible(() => tracking.snapshot);
   const label = altM !== null && isAltitudeApproximate ? 'Approximate altitude' : 'Altitude';
   const value = settings.formatter.formatAltitude(altM);
   return (

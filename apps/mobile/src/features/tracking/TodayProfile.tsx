@@ -6,13 +6,15 @@ import { useServices } from '../../ServicesContext';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
 import { useLayoutSize } from '../../ui/useLayoutSize';
+import { useObservedWhileVisible } from '../../ui/useObservedWhileVisible';
 import { ElevationSparkline } from '../charts/ElevationSparkline';
 
 const MIN_PROFILE_HEIGHT = 56;
 
 /** Fills the space that the figures leave, and is omitted when that is too little. */
 export const TodayProfile = observer(function TodayProfile(): ReactElement {
-  const { todayPoints } = useServices().tracking;
+  const { tracking } = useServices();
+  const todayPoints = useObservedWhileVisible(() => tracking.todayPoints);
   const { size, onLayout } = useLayoutSize();
   return (
     <View style={styles.space} onLayout={onLayout}>

@@ -6,13 +6,14 @@ import { useServices } from '../../ServicesContext';
 import { formatFloor } from '../../ui/formatFloor';
 import { formatDuration } from '../../ui/formatTime';
 import { StatGrid } from '../../ui/StatGrid';
+import { useObservedWhileVisible } from '../../ui/useObservedWhileVisible';
 
 export const TodayStats = observer(function TodayStats(): ReactElement {
   const { settings, tracking } = useServices();
   const { formatter } = settings;
-  const footprint = tracking.todayTotals;
+  const footprint = useObservedWhileVisible(() => tracking.todayTotals);
   const { ascentM, distanceM, movingTimeMs } = footprint ?? ZERO_TOTALS;
-  const { floor, indoorClimbM } = tracking.snapshot;
+  const { floor, indoorClimbM } = useObservedWhileVisible(() => tracking.snapshot);
   const indoorStats = [
     { label: 'Floor', value: formatFloor(floor) },
     { label: 'Vertical climb', value: formatter.formatAltitudeChange(indoorClimbM) },

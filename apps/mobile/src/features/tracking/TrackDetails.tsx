@@ -5,8 +5,8 @@ import type { CoreServices } from '../../CoreServices';
 import { useServices } from '../../ServicesContext';
 import { formatAge, formatClockTime } from '../../ui/formatTime';
 import { Text } from '../../ui/Text';
-
-const STALE_FIX_AGE_MS = 60_000;
+import { useObservedWhileVisible } from '../../ui/useObservedWhileVisible';
+import { STALE_FIX_AGE_MS } from '../safety/position/useDisplayedFix';
 
 function describeLastFix({ settings, time, tracking }: CoreServices): string {
   const fix = tracking.lastFix;
@@ -20,10 +20,11 @@ function describeLastFix({ settings, time, tracking }: CoreServices): string {
 
 export const TrackDetails = observer(function TrackDetails(): ReactElement {
   const services = useServices();
-  const pointCount = services.tracking.todayTotals?.pointCount ?? 0;
+  const pointCount = useObservedWhileVisible(() => services.tracking.todayTotals?.pointCount ?? 0);
+  const lastFixText = useObservedWhileVisible(() => describeLastFix(services));
   return (
     <Text variant="caption" color="secondaryText">
-      {services.settings.formatter.formatCount(pointCount, 'point')} · {describeLastFix(services)}
+      {services.settings.formatter.formatCount(pointCount, 'point')} · {lastFixText}
     </Text>
   );
 });

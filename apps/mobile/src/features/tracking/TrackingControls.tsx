@@ -5,6 +5,7 @@ import { useServices } from '../../ServicesContext';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { Text } from '../../ui/Text';
+import { useObservedWhileVisible } from '../../ui/useObservedWhileVisible';
 import { FloorCalibrationButton } from './FloorCalibrationButton';
 
 function Hint({ text }: { text: string }): ReactElement {
@@ -17,7 +18,7 @@ function Hint({ text }: { text: string }): ReactElement {
 
 export const TrackingControls = observer(function TrackingControls(): ReactElement | null {
   const { access, tracking } = useServices();
-  const { trackingState, floor, isInVehicle } = tracking.snapshot;
+  const { trackingState, floor, isInVehicle } = useObservedWhileVisible(() => tracking.snapshot);
   if (access.problem?.preventsRecording) return null;
 
   const pauseButton = (

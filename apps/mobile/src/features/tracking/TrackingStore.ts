@@ -40,7 +40,11 @@ type EventListener = (event: TrackerEvent) => void;
 
 /** The observable state of the recorder, and the commands that screens send to it. */
 export class TrackingStore {
+  /** Replaced on every event. */
   snapshot: TrackerSnapshot;
+  /** Copied from `snapshot`, because an observed computed value would run on every event. */
+  trackingState: TrackingState;
+  isGpsWeak: boolean;
   samplingMode: SamplingMode;
   /** Why the latest commit failed, or null when it succeeded. */
   storageFailure: StorageFailure | null = null;
@@ -54,15 +58,17 @@ export class TrackingStore {
   constructor(private readonly dependencies: TrackingDependencies) {
     this.recorder = this.createRecorder();
     this.snapshot = this.recorder.getSnapshot();
+    this.trackingState = this.snapshot.trackingState;
+    this.isGpsWeak = this.snapshot.isGpsWeak;
     this.samplingMode = this.recorder.getSamplingMode();
     makeObservable(this, {
       snapshot: observableRef,
+      trackingState: observable,
+      isGpsWeak: observable,
       samplingMode: observableStruct,
       storageFailure: observable,
       positionDisplayCount: observable,
       isPositionShared: observable,
-      trackingState: computed,
-      isGpsWeak: computed,
       lastFix: computed,
       todayFootprint: computed,
       todayPoints: computed,
@@ -72,14 +78,6 @@ export class TrackingStore {
       addPositionDisplay: action,
       setPositionShared: action,
     });
-  }
-
-  get trackingState(): TrackingState {
-    return this.snapshot.trackingState;
-  }
-
-  get isGpsWeak(): boolean {
-    return this.snapshot.isGpsWeak;
   }
 
   get lastFix(): Fix | null {
@@ -174,6 +172,8 @@ export class TrackingStore {
 
   private readRecorder(): void {
     this.snapshot = this.recorder.getSnapshot();
+    this.trackingState = this.snapshot.trackingState;
+    this.isGpsWeak = this.snapshot.isGpsWeak;
     this.samplingMode = this.recorder.getSamplingMode();
     this.dependencies.time.readClock();
   }
