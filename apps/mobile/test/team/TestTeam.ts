@@ -5,11 +5,14 @@ import { flushSockets, type RelayBackend, startFakeBackend } from './relayBacken
 
 export const ROOM_CODE = 'ABC234';
 
+/** A rest so short that `simulateLegs` delivers one sample, 1 s after the previous one. */
+const ONE_SAMPLE = { type: 'rest', durationS: 1e-9 } as const;
+
 /** Phones that share a relay and advance in time together. Requires Jest's fake timers. */
 export class TestTeam {
   private readonly phones: TestPhone[] = [];
 
-  constructor(readonly backend: RelayBackend) {}
+  constructor(private readonly backend: RelayBackend) {}
 
   async addPhone(options: TestPhoneOptions = {}) {
     const link = await this.backend.createLink();
@@ -27,15 +30,21 @@ export class TestTeam {
       jest.advanceTimersByTime(1000);
       for (const phone of this.phones) {
         const gpsCondition = phone === phoneWithoutFix ? 'indoors' : 'openSky';
-        phone.simulateLegs({ type: 'rest', durationS: 0, gpsCondition });
+        phone.simulateLegs({ ...ONE_SAMPLE, gpsCondition });
       }
       await flushSockets();
     }
   }
 }
 
+interface TwoPhoneOptions {
+  /** Defaults to the in-memory fake. */
+  backend?: RelayBackend;
+  benClockOffsetMs?: number;
+}
+
 /** Two phones outside a room. Ben's is 300 m east of Ana's and 40 m higher. */
-export async function startTwoPhones(backend?: RelayBackend, benClockOffsetMs = 0) {
+export async function startTwoPhones({ backend, benClockOffsetMs = 0 }: TwoPhoneOptions = {}) {
   const team = new TestTeam(backend ?? (await startFakeBackend()));
   const ana = await team.addPhone();
   const ben = await team.addPhone({
@@ -49,8 +58,8 @@ export async function startTwoPhones(backend?: RelayBackend, benClockOffsetMs = 
 }
 
 /** Like `startTwoPhones`, after both have joined `ROOM_CODE` and exchanged positions. */
-export async function startRoomOfTwo(backend?: RelayBackend, benClockOffsetMs = 0) {
-  const { team, ana, ben } = await startTwoPhones(backend, benClockOffsetMs);
+export async function startRoomOfTwo(options?: TwoPhoneOptions) {
+  const { team, ana, ben } = await startTwoPhones(options);
   ana.services.team.joinRoom(ROOM_CODE, 'Ana');
   ben.services.team.joinRoom(ROOM_CODE, 'Ben');
   await team.simulateRest(15);

@@ -43,12 +43,16 @@ export async function startFakeBackend(): Promise<RelayBackend> {
 export async function startLoopbackBackend() {
   const bus = { ...createInProcessRoomBus() };
   const { port, stop } = await startTestRelay({}, bus);
+  const onSocketOpen = jest.fn();
   return {
+    onSocketOpen,
     async createLink(): Promise<NetworkLink> {
       const proxy = await startLossyProxy(port);
-      // Unlike React Native's WebSocket, `ws` throws an error that has no listener.
-      const openSocket = () =>
-        new NodeWebSocket(proxy.url).on('error', () => {}) as unknown as WebSocket;
+      function openSocket() {
+        onSocketOpen();
+        // Unlike React Native's WebSocket, `ws` throws an error that has no listener.
+        return new NodeWebSocket(proxy.url).on('error', () => {}) as unknown as WebSocket;
+      }
       return {
         createRelay({ clock, deviceState }) {
           const relay = new WebSocketTeamRelay({ openSocket, clock, deviceState });

@@ -3,9 +3,12 @@ import {
   PUBLISH_INTERVAL_MS,
   type SharedPosition,
 } from '@hiking/team-protocol';
-import { action, makeObservable, observable, observableRef } from 'mobx';
+import { action, computed, makeObservable, observable, observableRef } from 'mobx';
 
 import type { SessionClock } from './SessionClock';
+
+/** A position older than this is shown with its age. */
+export const STALE_POSITION_AGE_MS = 60_000;
 
 /** Another member of the room. Ages use this phone's clock only, because the member's can be off. */
 export class TeamMember {
@@ -31,6 +34,7 @@ export class TeamMember {
       position: observableRef,
       isInContact: observable,
       lastSeenAt: observable,
+      hasLostFix: computed,
       recordContact: action,
     });
   }
@@ -41,6 +45,11 @@ export class TeamMember {
 
   get positionAgeMs(): number {
     return this.clock.elapsedMs - this.positionReceivedAt + (this.position?.fixAgeMs ?? 0);
+  }
+
+  /** The position was already stale when the member was last seen. */
+  get hasLostFix(): boolean {
+    return this.positionAgeMs - this.lastSeenAgeMs > STALE_POSITION_AGE_MS;
   }
 
   recordContact(position: SharedPosition | null): void {

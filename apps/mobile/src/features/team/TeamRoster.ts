@@ -22,6 +22,10 @@ export class TeamRoster {
     makeObservable(this, { members: observableRef, applyFrame: action, expireMembers: action });
   }
 
+  findMember(memberId: string): TeamMember | undefined {
+    return this.members.find((member) => member.memberId === memberId);
+  }
+
   /** `4 of 5 in contact`. Both numbers include the user. */
   formatHeadCount(): string {
     const inContactCount = this.members.filter((member) => member.isInContact).length;
@@ -40,7 +44,7 @@ export class TeamRoster {
   }
 
   applyFrame(frame: MemberFrame): void {
-    const knownMember = this.members.find(({ memberId }) => memberId === frame.payload.memberId);
+    const knownMember = this.findMember(frame.payload.memberId);
     if (frame.event === 'leave') {
       this.members = this.members.filter((member) => member !== knownMember);
       if (knownMember) this.onChange('left', knownMember);

@@ -7,11 +7,8 @@ import type { TeamRelay, TeamRelayStatus } from '../../platform/team/TeamRelay';
 import { PositionPublisher } from './PositionPublisher';
 import { SessionClock } from './SessionClock';
 import { TeamAnnouncer } from './TeamAnnouncer';
-import type { TeamMember } from './TeamMember';
+import { STALE_POSITION_AGE_MS, type TeamMember } from './TeamMember';
 import { type RosterChange, TeamRoster } from './TeamRoster';
-
-/** A position older than this is shown with its age. */
-export const STALE_POSITION_AGE_MS = 60_000;
 
 /** Members that appear this soon after the first connection were already in the room. */
 const INITIAL_ROSTER_DURATION_MS = 2_000;
@@ -61,7 +58,7 @@ export class TeamSession {
   }
 
   /** The position that the others receive. It has passed the tracker's fix validation. */
-  get ownPosition(): SharedPosition | null {
+  get ownPosition(): (SharedPosition & { fixAgeMs: number }) | null {
     const { lastFix, altM } = this.dependencies.tracking.snapshot;
     if (!lastFix || lastFix === this.excludedFix) return null;
     const { lat, lon, t, hAccM } = lastFix;

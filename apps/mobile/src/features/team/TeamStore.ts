@@ -1,17 +1,8 @@
 import { createRoomCode, ROOM_CODE_LENGTH } from '@hiking/team-protocol';
-import type { Position } from '@hiking/tracker';
-import { action, computedStruct, makeObservable, observableRef, reaction } from 'mobx';
+import { action, makeObservable, observableRef, reaction } from 'mobx';
 
 import { UserFacingError } from '../../ui/UserFacingError';
 import { type TeamDependencies, TeamSession } from './TeamSession';
-
-/** A member with a position, as the map and the compass need it. */
-export interface LocatedMember extends Position {
-  memberId: string;
-  label: string;
-  altM: number | null;
-  isInContact: boolean;
-}
 
 /** Starts and ends team sessions. Names and codes must have passed their input schemas. */
 export class TeamStore {
@@ -20,7 +11,6 @@ export class TeamStore {
   constructor(private readonly dependencies: TeamDependencies) {
     makeObservable(this, {
       session: observableRef,
-      locatedMembers: computedStruct,
       joinRoom: action,
       leaveRoom: action,
     });
@@ -33,17 +23,6 @@ export class TeamStore {
       () => this.session && time.nowMs,
       () => this.session?.handleTick(),
     );
-  }
-
-  get locatedMembers(): LocatedMember[] {
-    if (!this.session) return [];
-    const { roster } = this.session;
-    return roster.members.flatMap((member) => {
-      if (!member.position) return [];
-      const { memberId, isInContact } = member;
-      const { lat, lon, altM } = member.position;
-      return { memberId, label: roster.getLabel(member), lat, lon, altM, isInContact };
-    });
   }
 
   createRoom(displayName: string): void {

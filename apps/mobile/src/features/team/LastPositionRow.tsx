@@ -1,0 +1,45 @@
+import type { SharedPosition } from '@hiking/team-protocol';
+import type { ReactElement } from 'react';
+
+import { useServices } from '../../ServicesContext';
+import { formatCoordinates } from '../../ui/formatCoordinates';
+import { formatClockTime } from '../../ui/formatTime';
+import { IconButton } from '../../ui/IconButton';
+import { ListRow } from '../../ui/ListRow';
+import { useCopyText } from '../../ui/useCopyText';
+
+interface LastPositionRowProps {
+  label: string;
+  position: SharedPosition;
+  ageMs: number;
+}
+
+/** The coordinates of a member who is out of contact, to keep or to pass on before the removal. */
+export function LastPositionRow({ label, position, ageMs }: LastPositionRowProps): ReactElement {
+  const { settings, time } = useServices();
+  const copyText = useCopyText();
+  const coordinates = formatCoordinates(position);
+
+  function copyPosition(): void {
+    const { formatter } = settings;
+    const fixTime = formatClockTime(time.nowMs - ageMs, time.utcOffsetMin, formatter.locale);
+    const altitude =
+      position.altM === null ? '' : `, altitude ${formatter.formatAltitude(position.altM)}`;
+    copyText(`Last position of ${label} at ${fixTime}: ${coordinates}${altitude}`);
+  }
+
+  return (
+    <ListRow
+      title={coordinates}
+      subtitle="Last position. It is removed after 10 min without contact."
+      accessory={
+        <IconButton
+          icon="copy-outline"
+          color="accent"
+          label={`Copy last position of ${label}`}
+          onPress={copyPosition}
+        />
+      }
+    />
+  );
+}

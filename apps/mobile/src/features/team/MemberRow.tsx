@@ -1,0 +1,124 @@
+import type { SharedPosition } from '@hiking/team-protocol';
+import { computeBearingDeg, computeDistanceM } from '@hiking/tracker';
+import { observer } from 'mobx-react-lite';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useServices } from '../../ServicesContext';
+import { Figure } from '../../ui/Figure';
+import { formatBearing, formatSpokenBearing } from '../../ui/formatBearing';
+import { Icon } from '../../ui/Icon';
+import { Text } from '../../ui/Text';
+import { SPACING } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
+import { NO_VALUE, type UnitFormatter } from '../../ui/UnitFormatter';
+import { describeMemberAge } from './describeMemberAge';
+import { LastPositionRow } from './LastPositionRow';
+import { showMemberOnCompass } from './showMemberOnCompass';
+import type { TeamMember } from './TeamMember';
+import type { TeamSession } from './TeamSession';
+
+/** Two phones side by side report altitudes that differ by about this much. */
+const SAME_HEIGHT_TOLERANCE_M = 3;
+
+interface MemberRowProps {
+  session: TeamSession;
+  member: TeamMember;
+  /** The direction that is up on the screen. */
+  headingDeg: number;
+}
+
+interface Offset {
+  bearingDeg: number;
+  distance: string;
+  height: string | null;
+}
+
+export const MemberRow = observer(function MemberRow({
+  session,
+  member,
+  headingDeg,
+}: MemberRowProps): ReactElement {
+  const services = useServices();
+  const { ownPosition, roster } = session;
+  const { isInContact, position } = member;
+  const label = roster.getLabel(member);
+  const age = describeMemberAge(member);
+  const offset =
+    ownPosition && position && describeOffset(ownPosition, position, services.settings.formatter);
+  const spokenOffset = offset
+    ? [offset.distance, formatSpokenBearing(offset.bearingDeg), offset.height]
+    : [];
+  const textColor = isInContact ? 'text' : 'secondaryText';
+
+  return (
+    <>
+      <Touchable
+        label={[label, ...spokenOffset, age].filter(Boolean).join(', ')}
+        accessibilityHint="Points the compass at this teammate"
+        onPress={() =>
+          position
+            ? showMemberOnCompass(services, member.memberId)
+            : services.toasts.showToast(`${label} has no position yet`)
+        }
+        style={styles.row}
+      >
+        <View style={offset && { transform: [{ rotate: `${offset.bearingDeg - headingDeg}deg` }] }}>
+          <Icon
+            name={offset ? 'arrow-up-circle' : 'person-circle'}
+            size={40}
+            color={isInContact ? 'positive' : 'secondaryText'}
+          />
+        </View>
+        <View style={styles.texts}>
+          <View style={styles.line}>
+            <Text variant="headline" color={textColor} style={styles.leadingText}>
+              {label}
+            </Text>
+            <Figure value={offset?.distance ?? NO_VALUE} color={textColor} />
+          </View>
+          <View style={styles.line}>
+            <Text variant="caption" color="secondaryText" style={styles.leadingText}>
+              {age}
+            </Text>
+            {offset && (
+              <Text variant="caption" color={textColor}>
+                {[formatBearing(offset.bearingDeg), offset.height].filter(Boolean).join(' · ')}
+              </Text>
+            )}
+          </View>
+        </View>
+      </Touchable>
+      {position && !isInContact && (
+        <LastPositionRow label={label} position={position} ageMs={member.positionAgeMs} />
+      )}
+    </>
+  );
+});
+
+function describeOffset(
+  from: SharedPosition,
+  to: SharedPosition,
+  formatter: UnitFormatter,
+): Offset {
+  return {
+    bearingDeg: computeBearingDeg(from, to),
+    distance: formatter.formatDistance(computeDistanceM(from, to)),
+    height:
+      from.altM === null || to.altM === null
+        ? null
+        : describeHeight(to.altM - from.altM, formatter),
+  };
+}
+
+function describeHeight(heightM: number, formatter: UnitFormatter): string {
+  if (Math.abs(heightM) < SAME_HEIGHT_TOLERANCE_M) return 'same height';
+  return `${formatter.formatAltitude(Math.abs(heightM))} ${heightM > 0 ? 'above' : 'below'}`;
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, padding: SPACING.md },
+  texts: { flex: 1 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACING.sm },
+  leadingText: { flexGrow: 1, flexShrink: 1 },
+});
