@@ -1,0 +1,39 @@
+import { observer } from 'mobx-react-lite';
+import type { ReactElement } from 'react';
+
+import { useServices } from '../../../ServicesContext';
+import { ListRow } from '../../../ui/ListRow';
+import { SwitchRow } from '../../../ui/SwitchRow';
+import { useRunAction } from '../../../ui/useRunAction';
+
+const TITLE = 'Storm alert';
+
+/** The switch in Settings. */
+export const StormAlertRow = observer(function StormAlertRow(): ReactElement {
+  const { access, platform, settings, stormAlert, toasts } = useServices();
+  const runAction = useRunAction();
+  const { hasBarometer, locationAccess } = access.trackerCapabilities;
+  if (!hasBarometer && !stormAlert.isEnabled) {
+    return <ListRow title={TITLE} subtitle="Needs the barometer" value="Unavailable" />;
+  }
+
+  async function setEnabled(isStormAlertEnabled: boolean): Promise<void> {
+    settings.updateSettings({ isStormAlertEnabled });
+    if (isStormAlertEnabled && !(await platform.notifier.requestPermission())) {
+      toasts.showToast('Notifications are off, so storm warnings appear only in the app.');
+    }
+  }
+
+  return (
+    <SwitchRow
+      title={TITLE}
+      subtitle={
+        locationAccess === 'always'
+          ? 'Warns when the pressure falls fast while you stay in one place'
+          : 'Always allow location to be warned with the screen locked'
+      }
+      isOn={stormAlert.isEnabled}
+      onChange={(isOn) => runAction(() => setEnabled(isOn), 'Could not change the storm alert.')}
+    />
+  );
+});
