@@ -1,4 +1,4 @@
-import { spawnSync } from 'node:child_process';
+import { spawn } from 'node:child_process';
 import { cpSync } from 'node:fs';
 import path from 'node:path';
 
@@ -19,17 +19,26 @@ const OFFLINE_ENVIRONMENT = {
   EXPO_UNSTABLE_HEADLESS: '1',
 };
 
+/** Expo passes only EXPO_PUBLIC_ variables to the bundle. These have the names of a phone build. */
+const EXPO_PUBLIC_LAUNCH_PARAMETERS = JSON.stringify({
+  relayUrl: process.env.RELAY_URL,
+  vectorTileUrl: process.env.VECTOR_TILE_URL,
+  elevationTileUrl: process.env.ELEVATION_TILE_URL,
+  glyphUrl: process.env.GLYPH_URL,
+});
+
 for (const file of VENDOR_FILES) {
   cpSync(require.resolve(file), path.join(PROJECT_DIRECTORY, 'public/vendor', path.basename(file)));
 }
 
-const { status } = spawnSync(
+const server = spawn(
   process.execPath,
   [require.resolve('expo/bin/cli'), 'start', ...process.argv.slice(2)],
   {
     cwd: PROJECT_DIRECTORY,
-    env: { ...process.env, ...OFFLINE_ENVIRONMENT },
+    env: { ...process.env, ...OFFLINE_ENVIRONMENT, EXPO_PUBLIC_LAUNCH_PARAMETERS },
     stdio: 'inherit',
   },
 );
-process.exitCode = status ?? 1;
+server.on('exit', (exitStatus) => process.exit(exitStatus ?? 1));
+process.on('SIGTERM', () => server.kill());

@@ -2,7 +2,7 @@ import { parseRecording, type RecordingEvent } from '@hiking/simulator';
 import { action, makeObservable, observable, observableRef } from 'mobx';
 
 import { readFile } from '../../src/platform/files/readFile';
-import type { DevHost } from '../hosts/DevHost';
+import type { PlatformServices } from '../../src/platform/PlatformServices';
 import type { ScenarioName } from '../simulation/previewScenarios';
 import type { SimulatedPhone } from '../simulation/SimulatedPhone';
 import { startRecording } from '../simulation/startRecording';
@@ -30,7 +30,7 @@ export class PreviewStore {
   private playbackTimer?: ReturnType<typeof setInterval>;
 
   constructor(
-    private readonly host: DevHost,
+    private readonly createPlatform: () => PlatformServices,
     public phone: SimulatedPhone,
     options: Pick<LaunchOptions, 'scenario' | 'speed'>,
   ) {
@@ -58,7 +58,7 @@ export class PreviewStore {
   }
 
   async selectSource(sourceName: SourceName): Promise<void> {
-    const platform = this.host.createPlatform();
+    const platform = this.createPlatform();
     const phone =
       sourceName === 'recording'
         ? await startRecording(platform, this.recording?.events ?? [])
@@ -92,6 +92,7 @@ export class PreviewStore {
   private replacePhone(phone: SimulatedPhone, sourceName: SourceName): void {
     const { theme, units } = this.phone.services.settings.values;
     phone.services.settings.updateSettings({ theme, units });
+    this.phone.services.team.leaveRoom();
     this.phone = phone;
     this.sourceName = sourceName;
     this.launchCount += 1;

@@ -7,6 +7,7 @@ import { FakeDeviceAccess } from '../fakes/FakeDeviceAccess';
 import { FakeClock, FakeDeviceState } from '../fakes/FakeSystemServices';
 import { SimulatedHeadingSource } from './SimulatedHeadingSource';
 import { SimulatedSensorSource } from './SimulatedSensorSource';
+import { SimulatedTeam } from './SimulatedTeam';
 
 interface SimulatedPhoneOptions {
   startMs: number;
@@ -14,7 +15,7 @@ interface SimulatedPhoneOptions {
   access?: Partial<DeviceAccessStatus>;
 }
 
-/** The app's services on `hostPlatform`, with a simulated clock, sensors and permissions. */
+/** The app's services on `hostPlatform`, with a simulated clock, sensors, permissions and team. */
 export class SimulatedPhone {
   readonly deviceState = new FakeDeviceState();
   readonly services: AppServices;
@@ -35,6 +36,7 @@ export class SimulatedPhone {
     clock.nowMs = options.startMs;
     clock.timeZone = options.timeZone;
     deviceAccess.status = { ...deviceAccess.status, ...options.access };
+    const team = new SimulatedTeam();
     this.services = createAppServices({
       ...hostPlatform,
       clock,
@@ -42,7 +44,9 @@ export class SimulatedPhone {
       deviceState,
       headingSource,
       sensorSource,
+      teamRelay: team.createRelay(hostPlatform.buildConfiguration.relayUrl, deviceState),
     });
+    team.followUser(this.services);
   }
 
   /** The app starts its sensors once the first-launch screen is answered. */
