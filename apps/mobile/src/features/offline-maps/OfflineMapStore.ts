@@ -1,8 +1,7 @@
 import { DateTime } from 'luxon';
-import { action, computed, makeObservable, observableRef } from 'mobx';
+import { action, computedStruct, makeObservable, observableRef } from 'mobx';
 
 import type { GeoBounds } from '../../platform/maps/GeoBounds';
-import type { TileUrls } from '../../platform/maps/TileServices';
 import type { PlatformServices } from '../../platform/PlatformServices';
 import type { MapRegion, MapRegionRepository } from '../../storage/MapRegionRepository';
 import { normalizeName } from '../../storage/normalizeName';
@@ -12,7 +11,6 @@ import type { RetryTimer } from './download/TileClient';
 import { containsBounds } from './regionGeometry';
 import { runInTimeSlices } from './runInTimeSlices';
 import { deleteRegionFiles } from './tiles/deleteRegionFiles';
-import { getTileUrls } from './tiles/getTileUrls';
 import { TileDirectory } from './tiles/TileDirectory';
 import { waitForDelay } from './waitForDelay';
 
@@ -22,25 +20,26 @@ export const DEFAULT_REGION_NAME = 'Offline map';
 export class OfflineMapStore {
   /** Newest first, without those that are being deleted. */
   regions: MapRegion[] = [];
-  readonly tileUrls: TileUrls | null;
   readonly directory: TileDirectory;
   readonly queue: DownloadQueue;
 
   constructor(
     private readonly platform: PlatformServices,
     private readonly repository: MapRegionRepository,
-    timer: RetryTimer = { getNowMs: Date.now, waitForDelay },
+    timer: RetryTimer = { getNowMs: () => platform.clock.getNowMs(), waitForDelay },
   ) {
-    makeObservable(this, { regions: observableRef, readyRegions: computed, reloadRegions: action });
+    makeObservable(this, {
+      regions: observableRef,
+      readyRegionBounds: computedStruct,
+      reloadRegions: action,
+    });
     this.reloadRegions();
-    this.tileUrls = getTileUrls(platform.buildConfiguration);
     this.directory = new TileDirectory(platform.fileSystem);
     this.queue = new DownloadQueue({
       platform,
       repository,
       timer,
       directory: this.directory,
-      urls: this.tileUrls,
       onRegionReady: () => this.reloadRegions(),
     });
     for (const region of repository.listRegions()) {
@@ -51,16 +50,18 @@ export class OfflineMapStore {
     }
   }
 
-  get readyRegions(): MapRegion[] {
-    return this.regions.filter(({ status }) => status === 'ready');
+  get readyRegionBounds(): readonly GeoBounds[] {
+    return this.regions
+      .filter(({ status }) => status === 'ready')
+      .map(({ west, south, east, north }) => ({ west, south, east, north }));
   }
 
   get hasTileServer(): boolean {
-    return this.tileUrls !== null;
+    return this.platform.buildConfiguration.tileUrls !== null;
   }
 
   isAreaDownloaded(bounds: GeoBounds): boolean {
-    return this.readyRegions.some((region) => containsBounds(region, bounds));
+    return this.readyRegionBounds.some((region) => containsBounds(region, bounds));
   }
 
   isPositionDownloaded({ lat, lon }: { lat: number; lon: number }): boolean {
@@ -70,7 +71,7 @@ export class OfflineMapStore {
   estimateDownload(bounds: GeoBounds): DownloadEstimate {
     return estimateDownload(
       bounds,
-      this.readyRegions,
+      this.readyRegionBounds,
       this.platform.fileSystem.getAvailableBytes(),
     );
   }

@@ -1,6 +1,5 @@
 import { makeObservable, observable, observableRef, reaction, runInAction } from 'mobx';
 
-import type { TileUrls } from '../../../platform/maps/TileServices';
 import type { PlatformServices } from '../../../platform/PlatformServices';
 import type { MapRegion, MapRegionRepository } from '../../../storage/MapRegionRepository';
 import type { TileDirectory } from '../tiles/TileDirectory';
@@ -15,7 +14,6 @@ interface DownloadQueueOptions {
   readonly platform: PlatformServices;
   readonly repository: MapRegionRepository;
   readonly directory: TileDirectory;
-  readonly urls: TileUrls | null;
   readonly timer: RetryTimer;
   onRegionReady(): void;
 }
@@ -31,8 +29,9 @@ export class DownloadQueue {
   private readonly client: TileClient | null;
 
   constructor(private readonly options: DownloadQueueOptions) {
-    const { urls, timer } = options;
-    const { buildConfiguration, deviceState, tiles } = options.platform;
+    const { platform, timer } = options;
+    const { buildConfiguration, deviceState, tiles } = platform;
+    const urls = buildConfiguration.tileUrls;
     const userAgent = `OfflineHikingGpsTracker/${buildConfiguration.appVersion}`;
     this.client = urls && new TileClient({ urls, userAgent, fetch: tiles.fetch, timer });
     makeObservable(this, { progress: observableRef });

@@ -159,7 +159,7 @@ export class RegionDownload {
 
   private writeResource(resource: MapResource, content: Uint8Array | null): void {
     const availableBytes = this.options.fileSystem.getAvailableBytes();
-    if (availableBytes < RESERVED_STORAGE_BYTES) {
+    if (availableBytes - (content?.length ?? 0) < RESERVED_STORAGE_BYTES) {
       throw new DownloadError('diskFull', `Only ${availableBytes} bytes of storage are available`);
     }
     this.options.directory.writeResource(resource, content);

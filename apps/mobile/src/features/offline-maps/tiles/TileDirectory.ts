@@ -43,7 +43,6 @@ export class TileDirectory {
   /** Null `content` marks the resource as absent, so that it is not requested again. */
   writeResource(resource: MapResource, content: Uint8Array | null): void {
     const uri = this.getUri(resource) + (content ? '' : ABSENT_MARKER_SUFFIX);
-    this.fileSystem.createDirectory(getParentUri(uri));
     writeFileAtomically(this.fileSystem, uri, content ?? new Uint8Array());
   }
 
@@ -51,8 +50,9 @@ export class TileDirectory {
     const uri = this.getUri(resource);
     this.fileSystem.deleteEntry(uri);
     this.fileSystem.deleteEntry(uri + ABSENT_MARKER_SUFFIX);
-    if (this.fileSystem.listDirectory(getParentUri(uri)).length === 0) {
-      this.fileSystem.deleteEntry(getParentUri(uri));
+    const parentUri = uri.slice(0, uri.lastIndexOf('/'));
+    if (this.fileSystem.listDirectory(parentUri).length === 0) {
+      this.fileSystem.deleteEntry(parentUri);
     }
   }
 
@@ -63,8 +63,4 @@ export class TileDirectory {
   private getUri(resource: MapResource): string {
     return expandUrlTemplate(this.urlTemplates[resource.kind], resource);
   }
-}
-
-function getParentUri(uri: string): string {
-  return uri.slice(0, uri.lastIndexOf('/'));
 }
