@@ -7,7 +7,7 @@ import { GaussMarkovProcess } from './GaussMarkovProcess';
 import type { SensorNoise } from './SensorNoise';
 
 const ACCURACY_CORRELATION_S = 60;
-/** In the recordings, 90 % of the `hAccM` values lie within a factor of 1.4 of their median. */
+/** In the hike recordings, most `hAccM` values lie within a factor of 1.4 of their median. */
 const H_ACC_LOG_SIGMA = 0.2;
 const MIN_V_ACC_M = 3;
 const ACCURATE_V_ACC_M = 10;
