@@ -7,6 +7,7 @@ import { DATABASE_FILE_NAME } from './database/SqlDatabase';
 import { DiagnosticsLog } from './diagnostics/DiagnosticsLog';
 import { logUncaughtErrors } from './diagnostics/logUncaughtErrors';
 import { createDeviceFileSystem } from './files/createDeviceFileSystem';
+import { createDeviceHeadingSource } from './heading/createDeviceHeadingSource';
 import { createDeviceTileServices } from './maps/createDeviceTileServices';
 import { createDeviceNotifier } from './notifications/createDeviceNotifier';
 import type { PlatformServices } from './PlatformServices';
@@ -45,6 +46,7 @@ export function createDeviceServices(): PlatformServices {
     sensorSource: IS_IOS ? createIosSensorSource(notifier) : createAndroidSensorSource(notifier),
     deviceAccess: createDeviceAccess(notifier),
     notifier,
+    headingSource: createDeviceHeadingSource(),
     teamRelay: createDeviceTeamRelay(systemServices),
     tiles: createDeviceTileServices(),
   };

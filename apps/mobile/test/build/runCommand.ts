@@ -11,7 +11,7 @@ export function runCommand(
   { cwd = APP_DIRECTORY, env = {} } = {},
 ): string {
   // Jest's variables would make Babel and Expo build for tests.
-  const { NODE_ENV, JEST_WORKER_ID, ...inheritedEnv } = process.env;
+  const inheritedEnv = { ...process.env, NODE_ENV: undefined, JEST_WORKER_ID: undefined };
   return execFileSync(path.join(REPOSITORY_DIRECTORY, 'node_modules/.bin', executable), args, {
     cwd,
     env: { ...inheritedEnv, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env },

@@ -31,8 +31,8 @@ function findLocationProblem(status: DeviceAccessStatus): AccessProblem | null {
   }
   if (status.locationPermission === 'whenInUse') {
     return {
-      title: 'Records only while the app is open',
-      message: 'Always allow location to record with the screen locked.',
+      title: 'Records only while open',
+      message: 'Set location access to “Always”.',
       preventsRecording: false,
       remedy: 'settings',
     };

@@ -55,7 +55,7 @@ describe('problem', () => {
   });
 
   it.each<[Partial<DeviceAccessStatus>, string]>([
-    [{ locationPermission: 'whenInUse' }, 'Records only while the app is open'],
+    [{ locationPermission: 'whenInUse' }, 'Records only while open'],
     [{ motionPermission: 'denied' }, 'No motion access'],
     [{ motionPermission: 'unavailable' }, 'Motion detection unavailable'],
     [{ hasBarometer: false }, 'Barometer unavailable'],

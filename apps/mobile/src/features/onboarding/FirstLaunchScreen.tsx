@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Image, ScrollView, StyleSheet, View, type ImageSourcePropType } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { useServices } from '../../ServicesContext';
@@ -9,6 +9,8 @@ import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
 import { useTheme } from '../../ui/ThemeContext';
 import { useRunAction } from '../../ui/useRunAction';
+
+const LOGO = require('../../../assets/splash-icon.png') as ImageSourcePropType;
 
 const EXPLANATIONS: { icon: IconName; title: string; text: string }[] = [
   {
@@ -29,7 +31,7 @@ const EXPLANATIONS: { icon: IconName; title: string; text: string }[] = [
   {
     icon: 'notifications',
     title: 'Notifications',
-    text: 'You are told if recording stops.',
+    text: 'Get an alert if recording stops or you leave your route.',
   },
 ];
 
@@ -57,10 +59,11 @@ export function FirstLaunchScreen(): ReactElement {
     <SafeAreaView style={[styles.screen, { backgroundColor: colors.background }]}>
       <ScrollView contentContainerStyle={styles.content}>
         <View style={styles.introduction}>
-          <Text role="heading" variant="title">
+          <Image aria-hidden source={LOGO} tintColor={colors.accent} style={styles.logo} />
+          <Text role="heading" variant="title" isCentered>
             Just start walking
           </Text>
-          <Text color="secondaryText">
+          <Text color="secondaryText" isCentered>
             Your hikes record themselves and are stored on this phone only. No account, no ads.
           </Text>
         </View>
@@ -91,8 +94,14 @@ export function FirstLaunchScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  content: { flexGrow: 1, justifyContent: 'center', gap: SPACING.xl, padding: SPACING.xl },
-  introduction: { gap: SPACING.sm, marginBottom: SPACING.sm },
+  content: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: SPACING.xl,
+    paddingHorizontal: SPACING.xl,
+  },
+  introduction: { alignItems: 'center', gap: SPACING.sm, marginBottom: SPACING.sm },
+  logo: { width: 96, height: 96 },
   explanation: { flexDirection: 'row', gap: SPACING.lg },
   explanationTexts: { flex: 1, gap: SPACING.xs },
   actions: { gap: SPACING.sm, padding: SPACING.lg },
