@@ -44,6 +44,8 @@ export interface MapAnnotation {
   readonly position: Position;
   /** Sizes itself. The renderer centers it on `position` and keeps it upright. */
   readonly view: ReactElement;
+  /** The accessible name. */
+  readonly label: string;
   readonly onPress?: () => void;
 }
 

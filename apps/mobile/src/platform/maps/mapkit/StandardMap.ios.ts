@@ -1,0 +1,1 @@
+export { MapKitMap as StandardMap } from './MapKitMap';
