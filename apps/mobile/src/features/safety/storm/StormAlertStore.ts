@@ -16,6 +16,8 @@ import {
 const SAMPLE_INTERVAL_MS = 10 * 60_000;
 /** Fetching water does not restart the trend, but moving on does. */
 const MAX_DISPLACEMENT_M = 200;
+/** Excludes the cell tower fixes that arrive while Resting. */
+const MAX_FIX_ERROR_M = 100;
 
 type StormAlertDependencies = Pick<
   CoreServices,
@@ -27,6 +29,7 @@ export class StormAlertStore {
   private state: StormAlertState;
   /** The position of the trend. It is not stored, so the database has no record of it. */
   private anchorFix: Fix | null = null;
+  private lastAccurateFix: Fix | null = null;
   private readonly pressureWindow = new PressureWindow();
 
   constructor(private readonly dependencies: StormAlertDependencies) {
@@ -70,6 +73,9 @@ export class StormAlertStore {
   }
 
   private handleEvent(event: TrackerEvent): void {
+    const { lastFix } = this.dependencies.tracking.snapshot;
+    if (lastFix && lastFix.hAccM <= MAX_FIX_ERROR_M) this.lastAccurateFix = lastFix;
+
     if (event.type === 'activity') {
       const isActivityMoving = event.activity !== 'stationary' && event.activity !== 'unknown';
       if (isActivityMoving !== this.state.isActivityMoving) {
@@ -92,14 +98,13 @@ export class StormAlertStore {
 
   /** Whether a sensor would have reported movement after the time `t`. */
   private wasMovementObservable(t: number): boolean {
-    const { access, tracking } = this.dependencies;
-    const { hasMotionActivity, locationAccess } = access.trackerCapabilities;
-    return (hasMotionActivity && locationAccess === 'always') || (tracking.lastFix?.t ?? 0) > t;
+    const { hasMotionActivity, locationAccess } = this.dependencies.access.trackerCapabilities;
+    return (hasMotionActivity && locationAccess === 'always') || (this.lastAccurateFix?.t ?? 0) > t;
   }
 
   /** Returns whether the anchor moved away from an earlier one. */
   private updateAnchor(): boolean {
-    const fix = this.dependencies.tracking.lastFix;
+    const fix = this.lastAccurateFix;
     if (!fix) return false;
     this.anchorFix ??= fix;
     const uncertaintyM = this.anchorFix.hAccM + fix.hAccM;
