@@ -28,5 +28,7 @@ export const TopoMap = observer(function TopoMap(props: TrackMapProps): ReactEle
     [theme, units, fileUrls, serverUrls],
   );
 
-  return StyledMap && <StyledMap {...props} mapStyle={mapStyle} />;
+  // MapLibre remembers missing files as empty tiles, so a new region needs a new renderer.
+  const regionCount = offlineMaps.readyRegionBounds.length;
+  return StyledMap && <StyledMap key={regionCount} {...props} mapStyle={mapStyle} />;
 });

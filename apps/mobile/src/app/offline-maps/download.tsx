@@ -1,0 +1,1 @@
+export { DownloadMapScreen as default } from '../../features/offline-maps/screens/DownloadMapScreen';

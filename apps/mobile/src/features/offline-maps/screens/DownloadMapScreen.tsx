@@ -1,0 +1,102 @@
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import { observer } from 'mobx-react-lite';
+import { useState, type ReactElement } from 'react';
+import * as v from 'valibot';
+
+import type { GeoBounds } from '../../../platform/maps/GeoBounds';
+import { useServices } from '../../../ServicesContext';
+import { MAX_NAME_LENGTH } from '../../../storage/normalizeName';
+import { Button } from '../../../ui/Button';
+import { Screen } from '../../../ui/Screen';
+import { Text } from '../../../ui/Text';
+import { TextField } from '../../../ui/TextField';
+import { NO_VALUE } from '../../../ui/UnitFormatter';
+import { useRunAction } from '../../../ui/useRunAction';
+import type { DownloadEstimate } from '../download/estimateDownload';
+import { padBounds } from '../regionGeometry';
+import { AreaSummary } from './AreaSummary';
+import { DownloadNotice } from './DownloadNotice';
+import { formatSize } from './formatSize';
+
+/** Keeps a wrong turn at the edge of the requested area on the map. */
+const MARGIN_M = 1000;
+
+function createDegreesSchema(maxDeg: number): v.GenericSchema<string, number> {
+  return v.pipe(v.string(), v.toNumber(), v.minValue(-maxDeg), v.maxValue(maxDeg));
+}
+
+const ParametersSchema = v.pipe(
+  v.object({
+    west: createDegreesSchema(180),
+    south: createDegreesSchema(90),
+    east: createDegreesSchema(180),
+    north: createDegreesSchema(90),
+    name: v.optional(v.string()),
+  }),
+  v.check(({ south, north }) => south <= north),
+);
+
+/** Shows the estimate for the area that `getDownloadMapHref` names, and starts its download. */
+export const DownloadMapScreen = observer(function DownloadMapScreen(): ReactElement {
+  const { offlineMaps } = useServices();
+  const parameters = v.safeParse(ParametersSchema, useLocalSearchParams());
+  if (!parameters.success) return <Redirect href="/offline-maps" />;
+  const bounds = padBounds(parameters.output, MARGIN_M);
+  return (
+    <DownloadForm
+      bounds={bounds}
+      estimate={offlineMaps.estimateDownload(bounds)}
+      initialName={parameters.output.name ?? `Map ${offlineMaps.regions.length + 1}`}
+    />
+  );
+});
+
+interface DownloadFormProps {
+  bounds: GeoBounds;
+  estimate: DownloadEstimate;
+  initialName: string;
+}
+
+const DownloadForm = observer(function DownloadForm({
+  bounds,
+  estimate,
+  initialName,
+}: DownloadFormProps): ReactElement {
+  const { offlineMaps, settings } = useServices();
+  const runAction = useRunAction();
+  const [name, setName] = useState(initialName);
+  const size =
+    estimate.result === 'tooLarge' ? NO_VALUE : formatSize(estimate.sizeBytes, settings.formatter);
+
+  function startDownload(): void {
+    router.replace(`/offline-maps/${offlineMaps.startDownload(bounds, name)}`);
+  }
+
+  return (
+    <Screen
+      title="Download map"
+      footer={
+        <Button
+          label="Download"
+          icon="cloud-download"
+          isDisabled={estimate.result !== 'allowed' || !offlineMaps.hasTileServer}
+          onPress={() => runAction(startDownload, 'The download could not be started.')}
+        />
+      }
+    >
+      <DownloadNotice estimate={estimate} />
+      <AreaSummary bounds={bounds} sizeStat={{ label: 'Estimated size', value: size }} />
+      <TextField
+        label="Name"
+        value={name}
+        onChangeText={setName}
+        maxLength={MAX_NAME_LENGTH}
+        selectTextOnFocus
+        returnKeyType="done"
+      />
+      <Text variant="caption" color="secondaryText">
+        The map servers see the area that you request and your IP address, but not your tracks.
+      </Text>
+    </Screen>
+  );
+});
