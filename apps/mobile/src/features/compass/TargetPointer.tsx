@@ -25,7 +25,7 @@ export function TargetPointer({ bearingDeg, radii }: TargetPointerProps): ReactE
     transform: [{ rotate: `${bearingDeg}deg` }],
   };
   return (
-    <View testID="target-pointer" style={[styles.pointer, pointerStyle]}>
+    <View style={[styles.pointer, pointerStyle]}>
       <Icon name="arrow-up" size={24} color="onAccent" />
     </View>
   );

@@ -85,8 +85,8 @@ const styles = StyleSheet.create({
   labelRow: { right: SPACING.sm, flexDirection: 'row', justifyContent: 'space-between' },
   attribution: {
     position: 'absolute',
-    left: SPACING.sm,
-    right: SPACING.sm,
+    left: 0,
+    right: 0,
     bottom: 0,
     alignItems: 'flex-start',
     pointerEvents: 'box-none',

@@ -7,6 +7,9 @@ export interface Point {
 
 export const RADIANS_PER_DEGREE = Math.PI / 180;
 
+export const MIN_ZOOM = 1;
+export const MAX_ZOOM = 18;
+
 const TILE_SIZE_PT = 512;
 const EQUATOR_LENGTH_M = 40_075_016.686;
 /** The latitude at which the Web Mercator world is square. */

@@ -3,14 +3,13 @@ import type { Position } from '@hiking/tracker';
 import type { MapCamera, MapSize } from '../../../platform/maps/TrackMapProps';
 import {
   getWorldSizePt,
+  MAX_ZOOM,
+  MIN_ZOOM,
   projectPosition,
   RADIANS_PER_DEGREE,
   unprojectPoint,
   type Point,
 } from '../../../platform/maps/mercator';
-
-const MIN_ZOOM = 1;
-const MAX_ZOOM = 18;
 
 export function clampZoom(zoom: number): number {
   'worklet';

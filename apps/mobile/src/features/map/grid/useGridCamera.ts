@@ -89,7 +89,6 @@ export function useGridCamera(props: TrackMapProps): GridCamera {
   };
 
   const pan = usePanGesture({
-    testID: 'grid-pan',
     enabled: isInteractive,
     averageTouches: true,
     onActivate: beginGesture,
@@ -122,7 +121,6 @@ export function useGridCamera(props: TrackMapProps): GridCamera {
     },
   });
   const longPress = useLongPressGesture({
-    testID: 'grid-long-press',
     enabled: onLongPress !== undefined,
     onActivate: (point) => {
       'worklet';
