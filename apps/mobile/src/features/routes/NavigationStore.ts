@@ -86,11 +86,13 @@ export class NavigationStore {
   /** Unix time in ms at which the hiker reaches the end of the route, without further breaks. */
   get arrivalTimeMs(): number | null {
     if (!this.guidance) return null;
-    const { phase, offsetM, remainingDistanceM, remainingAscentM } = this.guidance;
+    const { phase, offsetM, remainingDistanceM, remainingAscentM, remainingDescentM } =
+      this.guidance;
     if (phase === 'arrived' || offsetM === null || offsetM > MAX_APPROACH_WALK_M) return null;
     const remaining = {
       distanceM: remainingDistanceM + (phase === 'onRoute' ? 0 : offsetM),
       ascentM: remainingAscentM ?? 0,
+      descentM: remainingDescentM ?? 0,
     };
     return this.dependencies.time.nowMs + estimateWalkingTimeMs(remaining, this.currentWalkTotals);
   }

@@ -1,7 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { observer } from 'mobx-react-lite';
-import { type ReactElement, useMemo } from 'react';
-import { StyleSheet } from 'react-native';
+import type { ReactElement } from 'react';
 
 import { useServices } from '../../ServicesContext';
 import { Banner } from '../../ui/Banner';
@@ -10,12 +9,11 @@ import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
 import { StatGrid } from '../../ui/StatGrid';
 import { useRunAction } from '../../ui/useRunAction';
-import { buildLineGeometry } from '../map/geometry/buildLineGeometry';
-import { TrackMap } from '../map/TrackMap';
 import { describeFixProblem } from '../routes/describeFixProblem';
 import { useLivePosition } from '../tracking/useLivePosition';
 import { listWaypointStats } from './listWaypointStats';
 import { WaypointActions } from './WaypointActions';
+import { WaypointMap } from './WaypointMap';
 
 export const WaypointScreen = observer(function WaypointScreen(): ReactElement {
   useLivePosition();
@@ -24,7 +22,6 @@ export const WaypointScreen = observer(function WaypointScreen(): ReactElement {
   const runAction = useRunAction();
   const { compass, settings, tracking, waypoints } = services;
   const waypoint = waypoints.findWaypoint(id);
-  const bounds = useMemo(() => waypoint && buildLineGeometry([waypoint]).bounds, [waypoint]);
 
   if (!waypoint) {
     return (
@@ -67,16 +64,9 @@ export const WaypointScreen = observer(function WaypointScreen(): ReactElement {
   return (
     <Screen title={waypoint.name} footer={footer}>
       {fixProblem !== null && <Banner title={fixProblem} />}
-      <TrackMap
-        label="Map of the waypoint"
-        fitBounds={bounds ?? undefined}
-        markers={[{ id, kind: 'waypoint', position: waypoint }]}
-        style={styles.map}
-      />
+      <WaypointMap waypoint={waypoint} fix={tracking.lastFix} />
       <StatGrid stats={stats} />
       <WaypointActions waypoint={waypoint} />
     </Screen>
   );
 });
-
-const styles = StyleSheet.create({ map: { height: 240 } });

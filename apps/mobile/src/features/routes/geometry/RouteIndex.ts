@@ -7,10 +7,11 @@ import { type PlanarPoint, projectPosition } from './projectPosition';
 /** The tree ranks edges by their bounding boxes, so several must be measured exactly. */
 const NEAREST_CANDIDATE_COUNT = 16;
 
-/** `progressM` and `ascentM` are cumulative from the start of the route. */
+/** `progressM`, `ascentM` and `descentM` are cumulative from the start of the route. */
 export interface RouteLocation extends Position {
   progressM: number;
   ascentM: number;
+  descentM: number;
 }
 
 /** The point of an edge that is closest to a position. */
@@ -29,42 +30,49 @@ interface Edge {
 export class RouteIndex {
   private readonly edges: Edge[];
   private readonly tree: Flatbush;
+  private readonly isEdgeIndex = (itemIndex: number): boolean => itemIndex < this.edges.length;
 
   constructor(readonly route: MeasuredRoute) {
     this.edges = route.vertices
       .slice(1)
       .map((end, index) => ({ start: route.vertices[index]!, end }))
       .filter(({ start, end }) => start.segmentIndex === end.segmentIndex);
-    this.tree = new Flatbush(this.edges.length);
+    this.tree = new Flatbush(this.edges.length + 1);
     for (const { start, end } of this.edges) {
       const { x: x1, y: y1 } = start.planar;
       const { x: x2, y: y2 } = end.planar;
       this.tree.add(Math.min(x1, x2), Math.min(y1, y2), Math.max(x1, x2), Math.max(y1, y2));
     }
+    // Flatbush scales each axis to the extent of its items, which packs a narrow route badly. One
+    // extra item, which is no edge, makes the extent square.
+    const { minX, minY, maxX, maxY } = this.tree;
+    const size = Math.max(maxX - minX, maxY - minY);
+    this.tree.add(minX + size, minY + size);
     this.tree.finish();
   }
 
   findNearestProjection(position: Position): RouteProjection {
     const point = projectPosition(position, this.route.originLon);
     return this.tree
-      .neighbors(point.x, point.y, NEAREST_CANDIDATE_COUNT)
+      .neighbors(point.x, point.y, NEAREST_CANDIDATE_COUNT, Infinity, this.isEdgeIndex)
       .map((edgeIndex) => projectOntoEdge(point, this.edges[edgeIndex]!))
       .reduce((nearest, next) => (next.offsetM < nearest.offsetM ? next : nearest));
   }
 
   /**
-   * Returns one projection for each time the route passes within `radiusM` of `position`: the local
-   * minima of the distance. An out-and-back route has two, and switchbacks have one per leg.
+   * Returns one projection for each time the route passes within `radiusM` of `position`, nearest
+   * first. An out-and-back route has two, and switchbacks have one per leg.
    */
   findPasses(position: Position, radiusM: number): RouteProjection[] {
     const point = projectPosition(position, this.route.originLon);
     const { x, y } = point;
     const radius = radiusM / point.metersPerUnit;
     return this.tree
-      .search(x - radius, y - radius, x + radius, y + radius)
+      .search(x - radius, y - radius, x + radius, y + radius, this.isEdgeIndex)
       .filter((edgeIndex) => this.hasLocalMinimum(point, edgeIndex))
       .map((edgeIndex) => projectOntoEdge(point, this.edges[edgeIndex]!))
-      .filter(({ offsetM }) => offsetM <= radiusM);
+      .filter(({ offsetM }) => offsetM <= radiusM)
+      .sort((first, second) => first.offsetM - second.offsetM);
   }
 
   /** `progressM` is clamped to the route. */
@@ -76,10 +84,11 @@ export class RouteIndex {
       lon: normalizeLongitude(start.lon + normalizeLongitude(end.lon - start.lon) * fraction),
       progressM: interpolate(start.progressM, end.progressM, fraction),
       ascentM: interpolate(start.ascentM, end.ascentM, fraction),
+      descentM: interpolate(start.descentM, end.descentM, fraction),
     };
   }
 
-  /** A minimum at a vertex between two edges belongs to the earlier edge. */
+  /** A pass is a local minimum of the distance. One at a vertex belongs to the earlier edge. */
   private hasLocalMinimum(point: PlanarPoint, edgeIndex: number): boolean {
     const edge = this.edges[edgeIndex]!;
     const nextEdge = this.edges[edgeIndex + 1];

@@ -14,13 +14,14 @@ const MIN_ALTITUDE_SPACING_M = 80;
 /** A longer gap between two segments, such as a cable car ride, is not part of the route. */
 const MAX_JOINED_GAP_M = 200;
 
-/** `progressM` and `ascentM` are cumulative from the start of the route. */
+/** `progressM`, `ascentM` and `descentM` are cumulative from the start of the route. */
 export interface RouteVertex extends RoutePoint {
   /** Increments at each gap in the route. */
   segmentIndex: number;
   planar: PlanarPoint;
   progressM: number;
   ascentM: number;
+  descentM: number;
 }
 
 export interface MeasuredRoute {
@@ -30,45 +31,61 @@ export interface MeasuredRoute {
   originLon: number;
 }
 
-function reverseSegments(segments: RouteSegments): RouteSegments {
-  return segments.map((points) => [...points].reverse()).reverse();
+export function measureRoute(segments: RouteSegments, isReversed: boolean = false): MeasuredRoute {
+  const originLon = getOriginLon(segments);
+  const vertices: RouteVertex[] = [];
+  const orderedSegments = isReversed ? reverseSegments(segments) : segments;
+  const totals = visitVertices(orderedSegments, originLon, (vertex) => vertices.push(vertex));
+  return { vertices, totals, originLon };
 }
 
-export function measureRoute(segments: RouteSegments, isReversed: boolean = false): MeasuredRoute {
-  const originLon = segments.find((points) => points.length > 0)?.[0]?.lon ?? 0;
+/** Returns the totals of `measureRoute` without holding the vertices in memory. */
+export function measureTotals(segments: RouteSegments): RouteTotals {
+  return visitVertices(segments, getOriginLon(segments));
+}
+
+function visitVertices(
+  segments: RouteSegments,
+  originLon: number,
+  onVertex?: (vertex: RouteVertex) => void,
+): RouteTotals {
   const climbs = new ClimbCounter();
   let progressM = 0;
   let lastAltitudeProgressM: number | null = null;
 
-  function measureSegment(points: readonly RoutePoint[], segmentIndex: number): RouteVertex[] {
-    const vertices: RouteVertex[] = [];
+  for (const [segmentIndex, points] of joinSegments(segments).entries()) {
     let previousPlanar: PlanarPoint | null = null;
     climbs.startSeries();
-    points.forEach((point, index) => {
+    for (const point of points) {
       const planar = projectPosition(point, originLon);
       const lengthM = computePlanarDistanceM(previousPlanar ?? planar, planar);
-      const isEndpoint = index === 0 || index === points.length - 1;
-      if (lengthM < MIN_VERTEX_SPACING_M && !isEndpoint) return;
-
-      const { lat, lon, altM } = point;
+      const isEndpoint = point === points[0] || point === points.at(-1);
+      if (lengthM < MIN_VERTEX_SPACING_M && !isEndpoint) continue;
       progressM += lengthM;
       previousPlanar = planar;
+
+      const { lat, lon, altM } = point;
       const altitudeSpacingM = progressM - (lastAltitudeProgressM ?? -Infinity);
       if (altM !== null && (altitudeSpacingM >= MIN_ALTITUDE_SPACING_M || isEndpoint)) {
         climbs.addAltitude(altM);
         lastAltitudeProgressM = progressM;
       }
-      vertices.push({ lat, lon, altM, segmentIndex, planar, progressM, ascentM: climbs.ascentM });
-    });
-    return vertices;
+      const { ascentM, descentM } = climbs;
+      onVertex?.({ lat, lon, altM, segmentIndex, planar, progressM, ascentM, descentM });
+    }
   }
 
-  const vertices = joinSegments(isReversed ? reverseSegments(segments) : segments).flatMap(
-    measureSegment,
-  );
-  const { ascentM, descentM } =
-    lastAltitudeProgressM === null ? { ascentM: null, descentM: null } : climbs;
-  return { vertices, totals: { distanceM: progressM, ascentM, descentM }, originLon };
+  return lastAltitudeProgressM === null
+    ? { distanceM: progressM, ascentM: null, descentM: null }
+    : { distanceM: progressM, ascentM: climbs.ascentM, descentM: climbs.descentM };
+}
+
+function getOriginLon(segments: RouteSegments): number {
+  return segments.find((points) => points.length > 0)?.[0]?.lon ?? 0;
+}
+
+function reverseSegments(segments: RouteSegments): RouteSegments {
+  return segments.map((points) => [...points].reverse()).reverse();
 }
 
 /** Concatenates segments across short gaps, and drops isolated points. */

@@ -13,6 +13,7 @@ export interface Guidance {
   remainingDistanceM: number;
   /** Null when the route has no altitudes. */
   remainingAscentM: number | null;
+  remainingDescentM: number | null;
   /** The distance from the route, or null before the first fix. */
   offsetM: number | null;
   /** Where to head: a point ahead on the route, or the closest point when away from it. */
@@ -21,14 +22,16 @@ export interface Guidance {
 
 export function computeGuidance(index: RouteIndex, progress: RouteProgress): Guidance {
   const { progressM, nearest, status } = progress;
-  const { distanceM, ascentM } = index.route.totals;
+  const { distanceM, ascentM, descentM } = index.route.totals;
+  const location = index.getLocationAt(progressM);
   const targetProgressM =
     status.phase === 'onRoute' ? progressM + LOOKAHEAD_DISTANCE_M : (nearest?.progressM ?? 0);
   return {
     phase: hasArrived(index, progress) ? 'arrived' : status.phase,
     progressM,
     remainingDistanceM: distanceM - progressM,
-    remainingAscentM: ascentM === null ? null : ascentM - index.getLocationAt(progressM).ascentM,
+    remainingAscentM: ascentM === null ? null : ascentM - location.ascentM,
+    remainingDescentM: descentM === null ? null : descentM - location.descentM,
     offsetM: nearest?.offsetM ?? null,
     target: index.getLocationAt(targetProgressM),
   };

@@ -1,9 +1,5 @@
-import type { Position } from '@hiking/tracker';
+import type { RouteProjection } from '../geometry/RouteIndex';
 
-import type { RouteIndex } from '../geometry/RouteIndex';
-
-/** Every pass of the route within this distance, plus the fix's accuracy, is considered. */
-const SEARCH_RADIUS_M = 80;
 /** A route's line and the real trail commonly differ by this much. */
 const ROUTE_ACCURACY_M = 25;
 /** The offset of a fix counts in proportion to the distance travelled, up to this limit. */
@@ -29,23 +25,22 @@ export const INITIAL_HYPOTHESES: readonly Hypothesis[] = [{ progressM: 0, cost: 
  * route passes twice. The correct pass is the one whose progress grows by the distance travelled.
  *
  * @param travelledM The distance from the fix that produced `hypotheses`.
- * @returns The new hypotheses, most probable first. Empty when the route is out of range.
+ * @returns One hypothesis per pass, most probable first.
  */
 export function matchFix(
-  index: RouteIndex,
+  passes: readonly RouteProjection[],
   hypotheses: readonly Hypothesis[],
-  fix: Position & { hAccM: number },
+  hAccM: number,
   travelledM: number,
 ): Hypothesis[] {
   const offsetWeightM = Math.min(travelledM, MAX_OFFSET_WEIGHT_M);
-  return index
-    .findPasses(fix, SEARCH_RADIUS_M + fix.hAccM)
+  return passes
     .map(({ progressM, offsetM }) => {
       const pathCosts = hypotheses.map(
         (previous) =>
           previous.cost + computeMismatchCost(progressM - previous.progressM - travelledM),
       );
-      const offsetCost = offsetWeightM * (offsetM / (ROUTE_ACCURACY_M + fix.hAccM)) ** 2;
+      const offsetCost = offsetWeightM * (offsetM / (ROUTE_ACCURACY_M + hAccM)) ** 2;
       return { progressM, cost: Math.min(...pathCosts) + offsetCost };
     })
     .sort((first, second) => first.cost - second.cost)

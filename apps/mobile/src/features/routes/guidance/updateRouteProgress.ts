@@ -11,6 +11,8 @@ import {
 
 /** Less accurate fixes come from cell towers and Wi-Fi. */
 const MAX_H_ACC_M = 100;
+/** Added to the fix's accuracy. It must exceed the off-route distance. */
+const SEARCH_RADIUS_M = 80;
 /** Over a shorter step, GPS noise hides the direction of travel. */
 const MIN_STEP_M = 15;
 const ARRIVAL_DISTANCE_M = 30;
@@ -39,14 +41,15 @@ export function updateRouteProgress(
   fix: Pick<Fix, 't' | 'lat' | 'lon' | 'hAccM'>,
 ): RouteProgress {
   if (fix.hAccM > MAX_H_ACC_M) return progress;
-  const nearest = index.findNearestProjection(fix);
+  const passes = index.findPasses(fix, SEARCH_RADIUS_M + fix.hAccM);
+  const nearest = passes[0] ?? index.findNearestProjection(fix);
   const status = updateRouteStatus(progress.status, nearest.offsetM, fix);
   if (isClearlyOffRoute(nearest.offsetM, fix.hAccM)) return { ...progress, nearest, status };
 
   const { step } = progress;
   const position = { lat: fix.lat, lon: fix.lon };
   const travelledM = step.position ? computeDistanceM(step.position, position) : MIN_STEP_M;
-  const hypotheses = matchFix(index, step.hypotheses, fix, travelledM);
+  const hypotheses = matchFix(passes, step.hypotheses, fix.hAccM, travelledM);
   return {
     progressM: hypotheses[0]?.progressM ?? progress.progressM,
     nearest,

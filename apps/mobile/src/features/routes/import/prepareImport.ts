@@ -7,7 +7,7 @@ import type { Waypoint } from '../../../storage/WaypointRepository';
 import { UserFacingError } from '../../../ui/UserFacingError';
 import type { InterruptibleTask } from '../../offline-maps/runInTimeSlices';
 import { DEFAULT_WAYPOINT_NAME } from '../../waypoints/WaypointStore';
-import { measureRoute } from '../geometry/measureRoute';
+import { measureTotals } from '../geometry/measureRoute';
 
 const MAX_ROUTE_COUNT = 1000;
 const MAX_WAYPOINT_COUNT = 10_000;
@@ -33,7 +33,7 @@ export function* prepareImport(
   const prepared: PreparedImport = { routes: [], waypoints: [] };
 
   for (const [index, path] of paths.entries()) {
-    const { totals } = measureRoute(path.segments);
+    const totals = measureTotals(path.segments);
     if (totals.distanceM === 0) continue;
     const name = selectName(
       path.name,

@@ -37,12 +37,13 @@ export const RoutePreview = observer(function RoutePreview({
   );
 
   const { formatter } = settings;
-  const effort = { distanceM: totals.distanceM, ascentM: totals.ascentM ?? 0 };
+  const { distanceM, ascentM, descentM } = totals;
+  const effort = { distanceM, ascentM: ascentM ?? 0, descentM: descentM ?? 0 };
   const stats = [
-    { label: 'Distance', value: formatter.formatDistance(totals.distanceM) },
+    { label: 'Distance', value: formatter.formatDistance(distanceM) },
     { label: 'Typical time', value: formatDuration(estimateWalkingTimeMs(effort, ZERO_TOTALS)) },
-    { label: 'Ascent', value: formatter.formatAltitude(totals.ascentM) },
-    { label: 'Descent', value: formatter.formatAltitude(totals.descentM) },
+    { label: 'Ascent', value: formatter.formatAltitude(ascentM) },
+    { label: 'Descent', value: formatter.formatAltitude(descentM) },
   ];
   const followButton = (
     <Button

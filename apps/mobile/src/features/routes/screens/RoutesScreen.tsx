@@ -71,7 +71,7 @@ const NavigationShortcuts = observer(function NavigationShortcuts(): ReactElemen
         <ListRow
           icon="arrow-undo-outline"
           title="Backtrack"
-          subtitle="Follow your track back to where this walk began"
+          subtitle="Retrace this walk to its start"
           onPress={() => startFollowing(() => navigation.startBacktrack())}
         />
         <ListRow

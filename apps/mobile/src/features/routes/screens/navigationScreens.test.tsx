@@ -1,0 +1,99 @@
+import { formatGpx } from '@hiking/gpx';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { createRoutePoints } from '../../../../test/createRoutePoints';
+import { openTab, pressButton, renderApp, typeText } from '../../../../test/renderApp';
+import { startTestPhone } from '../../../../test/TestPhone';
+import { writeFileAtomically } from '../../../platform/files/writeFileAtomically';
+import { redirectSystemPath } from '../import/openedFile';
+
+const POINTS = createRoutePoints([0, 0], [0, 2000, 400]).map((point) => ({ ...point, t: null }));
+const GPX = formatGpx({ tracks: [{ name: 'Ridge', segments: [POINTS] }] });
+const FILE_URI = 'file:///cache/primary%3ADay%20tour~1.gpx';
+
+let phone;
+
+beforeEach(async () => {
+  phone = await startTestPhone();
+  phone.simulateLegs({ type: 'walk', distanceM: 200, climbM: 40 });
+});
+
+async function importText(text) {
+  writeFileAtomically(phone.platform.fileSystem, FILE_URI, Buffer.from(text));
+  phone.platform.filePicker.nextFile = { uri: FILE_URI, name: 'Day tour.gpx' };
+  await renderApp(phone, '/routes');
+  await pressButton('Import GPX');
+  await act(() => jest.advanceTimersByTimeAsync(100));
+}
+
+it('shows the remaining distance, ascent and arrival time of a followed route on Now', async () => {
+  await importText(GPX);
+
+  await pressButton('Open');
+  await pressButton('Follow');
+  await openTab('Now');
+
+  expect(
+    screen.getByLabelText(/^Ridge, On route, To go: 1.80 km, To climb: 360 m, Arrival: 10:\d\d/),
+  ).toBeOnTheScreen();
+});
+
+it('names the cause of a failed import', async () => {
+  await importText(GPX.slice(0, -30));
+
+  expect(screen.getByText(/This file is cut off/)).toBeOnTheScreen();
+});
+
+it('imports a file from "Open with" by its exact URI', async () => {
+  writeFileAtomically(phone.platform.fileSystem, FILE_URI, Buffer.from(GPX));
+
+  await renderApp(phone, redirectSystemPath({ path: FILE_URI }));
+
+  expect(await screen.findByText('Imported 1 route')).toBeOnTheScreen();
+});
+
+it('follows a footprint in reverse', async () => {
+  await renderApp(phone, `/routes/footprint/${phone.services.tracking.todayFootprint.id}`);
+
+  await fireEvent.press(screen.getByRole('switch', { name: 'Reverse direction' }));
+  await pressButton('Follow in reverse');
+  await openTab('Now');
+
+  expect(screen.getByLabelText(/To go: (1[89]|20)\d m, To climb: 0 m/)).toBeOnTheScreen();
+});
+
+it('starts Backtrack with one tap', async () => {
+  await renderApp(phone, '/routes');
+
+  await pressButton('Backtrack');
+  await openTab('Now');
+
+  expect(screen.getByLabelText(/^Backtrack, On route/)).toBeOnTheScreen();
+});
+
+it('removes the card from Now when following stops', async () => {
+  phone.services.navigation.startBacktrack();
+  await renderApp(phone);
+
+  await pressButton(/^Backtrack, /);
+  await pressButton('Stop');
+
+  expect(screen.getByRole('heading', { name: 'Now' })).toBeOnTheScreen();
+  expect(screen.queryByLabelText(/^Backtrack, /)).toBeNull();
+});
+
+it('shows the distance and bearing to a marked waypoint on Now', async () => {
+  await renderApp(phone, '/waypoints');
+  await pressButton('Mark my position');
+  await typeText('Name', 'Car');
+  await pressButton('Save');
+  await act(() => phone.simulateLegs({ type: 'walk', distanceM: 100, bearingDeg: 90 }));
+
+  await pressButton('Car');
+  await pressButton('Navigate');
+  await openTab('Now');
+
+  expect(
+    screen.getByLabelText('Car, Waypoint, Distance: 100 m, Bearing: 270° W'),
+  ).toBeOnTheScreen();
+});
