@@ -8,6 +8,7 @@ import { DiagnosticsLog } from './diagnostics/DiagnosticsLog';
 import { logUncaughtErrors } from './diagnostics/logUncaughtErrors';
 import { createDeviceFileSystem } from './files/createDeviceFileSystem';
 import { createDeviceHeadingSource } from './heading/createDeviceHeadingSource';
+import { createDeviceMapRenderers } from './maps/createDeviceMapRenderers';
 import { createDeviceTileServices } from './maps/createDeviceTileServices';
 import { createDeviceNotifier } from './notifications/createDeviceNotifier';
 import type { PlatformServices } from './PlatformServices';
@@ -47,6 +48,7 @@ export function createDeviceServices(): PlatformServices {
     deviceAccess: createDeviceAccess(notifier),
     notifier,
     headingSource: createDeviceHeadingSource(),
+    mapRenderers: createDeviceMapRenderers(),
     teamRelay: createDeviceTeamRelay(systemServices),
     tiles: createDeviceTileServices(),
   };

@@ -50,6 +50,16 @@ describe('production entry', () => {
       expect(sources.filter((source) => DEVELOPMENT_SOURCE_PATTERN.test(source))).toEqual([]);
     });
   });
+
+  it('contains react-native-maps on iOS only', () => {
+    const platforms = ['ios', 'android'].filter((platform) =>
+      readBundle('production', platform).sources.some((source) =>
+        source.includes('node_modules/react-native-maps/'),
+      ),
+    );
+
+    expect(platforms).toEqual(['ios']);
+  });
 });
 
 describe('dev entry', () => {
