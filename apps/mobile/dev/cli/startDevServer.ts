@@ -4,10 +4,11 @@ import path from 'node:path';
 
 const PROJECT_DIRECTORY = path.join(__dirname, '..');
 
-/** The browser loads these through script elements. Importing them breaks the native bundles. */
+/** The browser loads these by URL. Importing CanvasKit or sql.js breaks the native bundles. */
 const VENDOR_FILES = [
   'canvaskit-wasm/bin/full/canvaskit.js',
   'canvaskit-wasm/bin/full/canvaskit.wasm',
+  'maplibre-gl/dist/maplibre-gl-worker.mjs',
   'sql.js/dist/sql-wasm.js',
   'sql.js/dist/sql-wasm.wasm',
 ];
