@@ -24,7 +24,6 @@ export interface TrackerState {
   trackingState: TrackingState;
   /** `unknown` also stands for a report of low confidence and for no motion access. */
   activity: Activity;
-  /** Null when there was no motion since the tracker last stopped logging. */
   lastMotionAt: number | null;
   lastOutputAt: number;
   lastFix: Fix | null;

@@ -21,3 +21,7 @@ export function assertInRange(name: string, value: number, range: NumberRange): 
     throw new RangeError(`${name} must be in [${range.min}, ${range.max}], got ${value}`);
   }
 }
+
+export function clampToRange(value: number, range: NumberRange): number {
+  return Math.max(range.min, Math.min(value, range.max));
+}

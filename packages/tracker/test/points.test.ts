@@ -139,6 +139,14 @@ describe('fix validation', () => {
   });
 });
 
+it('records a late batch that arrives after the tracker has come to rest', () => {
+  const events = modifyEvents(simulateLegs([walk(260), rest(300)]), 'location', () => ({
+    receivedAt: getTime(508),
+  }));
+
+  expectNear(replayEvents(insertEvents(events)).totals.distanceM, 260, 5);
+});
+
 describe('distance', () => {
   const SWITCHBACKS = Array.from({ length: 67 }, (_, index) =>
     walk(30, { bearingDeg: index % 2 ? 75 : -75, climbM: 4, speedMps: 0.9 }),

@@ -2,7 +2,18 @@ import { DEFAULT_START, drawRealisticNoise } from '@hiking/simulator';
 
 import { computeDistanceM } from '../src';
 import { expectNear } from './expectNear';
-import { drive, getSegmentStartReasons, replayLegs, rest, walk } from './scenarios';
+import { replayEvents } from './replayEvents';
+import {
+  createActivityEvent,
+  drive,
+  getSegmentStartReasons,
+  INDOORS,
+  replayInBackground,
+  replayLegs,
+  rest,
+  simulateLegs,
+  walk,
+} from './scenarios';
 
 const NO_MOTION_ACCESS = { hasMotionActivity: false };
 
@@ -45,6 +56,23 @@ it('adds no ascent for a short drive during which the app was suspended', () => 
   const { totals } = replayInBackground([walk(100), drive(3000, { climbM: 200 }), walk(100)]);
 
   expect(totals.ascentM).toBe(0);
+});
+
+it('adds no distance for a subway ride that the activity missed', () => {
+  const legs = [walk(100), drive(5000, INDOORS), walk(100)];
+
+  const { totals } = replayEvents([
+    createActivityEvent(0, 'walking'),
+    ...simulateLegs(legs, NO_MOTION_ACCESS),
+  ]);
+
+  expectNear(totals.distanceM, 200, 5);
+});
+
+it('records a bicycle ride at 29 km/h that the activity reports as walking', () => {
+  const ride = simulateLegs([{ type: 'cycle', distanceM: 5000, speedMps: 8 }], NO_MOTION_ACCESS);
+
+  expectNear(replayEvents([createActivityEvent(0, 'walking'), ...ride]).totals.distanceM, 5000, 50);
 });
 
 it('does not end a ride at a traffic light without activity data', () => {

@@ -78,6 +78,13 @@ export function reinitializeOffset(fusion: AltitudeFusion, now: number): boolean
   return true;
 }
 
+/** After a Pause or a ride, the change to the next sample of each source is no climb. */
+export function resumeAltitude(fusion: AltitudeFusion, now: number): AltitudeChange {
+  fusion.sincePressure.isInterrupted = true;
+  if (fusion.gps) fusion.gps.isInterrupted = true;
+  return { ...NO_ALTITUDE_CHANGE, isReinitialized: reinitializeOffset(fusion, now) };
+}
+
 export function calibrateAltitude(
   fusion: AltitudeFusion,
   altM: number,

@@ -1,38 +1,72 @@
+import { HOUR_MS, MINUTE_MS } from '../durations';
+
 /** A change of direction counts once it reaches this height. */
 const BAROMETER_HYSTERESIS_M = 3;
-/** Smoothed GPS altitude still wanders by several meters. */
-const GPS_HYSTERESIS_M = 12;
+/** Smoothed GPS altitude still wanders by about 10 m to either side. */
+const GPS_HYSTERESIS_M = 20;
+/** The ground is level when the height stays within half the hysteresis for this long. */
+const LEVEL_DURATION_MS = 5 * MINUTE_MS;
+/** On level ground, a slower change is weather. At walking speed, it equals a grade of 0.2 %. */
+const MAX_DRIFT_M_PER_H = 9;
 
 /** Sums climbs with hysteresis. After a reversal, the total follows the extreme. */
 export interface AscentCounter {
-  direction: 'up' | 'down' | null;
-  /** The height above the lowest point since the last counted ascent. */
+  direction: 'up' | 'down' | 'level';
+  /** The height above the last low. Going up, it is relative to the last high, and so at most 0. */
   riseM: number;
-  /** The height below the highest point since the last counted descent. */
+  /** The depth below the last high. Going down, it is relative to the last low, and so at most 0. */
   fallM: number;
+  levelDurationMs: number;
+  levelClimbM: number;
 }
 
 export function createAscentCounter(): AscentCounter {
-  return { direction: null, riseM: 0, fallM: 0 };
+  return { direction: 'level', riseM: 0, fallM: 0, levelDurationMs: 0, levelClimbM: 0 };
+}
+
+export function computeMaxDriftM(intervalMs: number): number {
+  return (MAX_DRIFT_M_PER_H * intervalMs) / HOUR_MS;
 }
 
 /** Returns the ascent (positive) or descent (negative) that `climbM` confirms. */
-export function countClimbM(counter: AscentCounter, climbM: number, isBarometric: boolean): number {
+export function countClimbM(
+  counter: AscentCounter,
+  climbM: number,
+  intervalMs: number,
+  isBarometric: boolean,
+): number {
   const hysteresisM = isBarometric ? BAROMETER_HYSTERESIS_M : GPS_HYSTERESIS_M;
+  detectLevelGround(counter, climbM, intervalMs, hysteresisM / 2);
   const { direction } = counter;
-  // In the current direction, the value is negative until the last extreme is passed again.
-  const riseM = counter.riseM + climbM;
-  const fallM = counter.fallM - climbM;
+  const driftM = direction === 'level' ? computeMaxDriftM(intervalMs) : 0;
+  const riseM = counter.riseM + climbM - driftM;
+  const fallM = counter.fallM - climbM - driftM;
 
-  if (direction === 'up' ? riseM > 0 : riseM >= hysteresisM) {
-    Object.assign(counter, { direction: 'up', riseM: 0, fallM: 0 });
-    return riseM;
-  }
-  if (direction === 'down' ? fallM > 0 : fallM >= hysteresisM) {
-    Object.assign(counter, { direction: 'down', riseM: 0, fallM: 0 });
-    return -fallM;
+  const isAscent = direction === 'up' ? riseM > 0 : riseM >= hysteresisM;
+  const isDescent = direction === 'down' ? fallM > 0 : fallM >= hysteresisM;
+  if (isAscent || isDescent) {
+    counter.direction = isAscent ? 'up' : 'down';
+    counter.riseM = 0;
+    counter.fallM = 0;
+    return isAscent ? riseM : -fallM;
   }
   counter.riseM = direction === 'up' ? riseM : Math.max(0, riseM);
   counter.fallM = direction === 'down' ? fallM : Math.max(0, fallM);
   return 0;
+}
+
+function detectLevelGround(
+  counter: AscentCounter,
+  climbM: number,
+  intervalMs: number,
+  toleranceM: number,
+): void {
+  counter.levelDurationMs += intervalMs;
+  counter.levelClimbM += climbM;
+  if (Math.abs(counter.levelClimbM) > toleranceM) {
+    counter.levelDurationMs = 0;
+    counter.levelClimbM = 0;
+  } else if (counter.levelDurationMs > LEVEL_DURATION_MS) {
+    counter.direction = 'level';
+  }
 }

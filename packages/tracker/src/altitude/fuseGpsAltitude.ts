@@ -46,7 +46,6 @@ export function fuseGpsAltitude(
   const { measuredAt } = measurement;
   const gps = (fusion.gps ??= createGpsAltitudeFilter(measurement));
   const previousAltM = gps.altM;
-  const isGap = measuredAt - gps.lastMeasurement.measuredAt > MAX_GAP_MS;
   const verdict = filterGpsAltitude(gps, measurement);
   if (verdict === 'rejected') return NO_ALTITUDE_CHANGE;
 
@@ -55,22 +54,32 @@ export function fuseGpsAltitude(
     // Indoors, a fix is still better than the standard atmosphere.
     if (isIndoors && fusion.correction.initializationWeight !== 0) return NO_ALTITUDE_CHANGE;
     if (isAtRest) fusion.temperatureScale.fit = null;
-    else updateTemperatureScale(fusion.temperatureScale, barometer.heightM, measurement);
+    else rescaleAltitude(fusion, barometer.heightM, measurement);
     return { climbM: 0, isReinitialized: false, correctionM: stepOffset(fusion, measurement) };
   }
   if (!detectBarometerOutage(fusion, measuredAt, isAtRest)) return NO_ALTITUDE_CHANGE;
 
+  const isGap = verdict === 'resumed' || isBarometricAltitudeObsolete(fusion, measuredAt);
   fusion.source = 'gps';
-  const climbM = verdict === 'restarted' ? 0 : gps.altM - previousAltM;
-  fusion.relativeAltM += climbM;
-  if (fusion.outage) fusion.outage.climbM += climbM;
-  const isReinitialized = verdict === 'restarted' && reinitializeOffset(fusion, measuredAt);
+  // The correction of an error moves the offset, so that it also reaches the recorded altitudes.
+  const changeM = verdict === 'corrected' ? 0 : gps.altM - previousAltM;
+  const wasInitialized = fusion.correction.initializationWeight === null;
+  const isRestarted = (isGap || verdict === 'corrected') && reinitializeOffset(fusion, measuredAt);
+  fusion.relativeAltM += changeM;
+  if (fusion.outage) fusion.outage.climbM += changeM;
   return {
-    climbM,
-    // Without a gap, the restart shows that the altitudes recorded so far were wrong.
-    isReinitialized: isReinitialized && isGap,
+    climbM: isGap ? 0 : changeM,
+    isReinitialized: isRestarted && (isGap || wasInitialized),
     correctionM: stepOffset(fusion, { ...measurement, altM: gps.altM }),
   };
+}
+
+/** Updates the temperature scale, and applies it to the climb that no fix has corrected yet. */
+function rescaleAltitude(fusion: AltitudeFusion, heightM: number, measurement: GpsAltitude): void {
+  const previousScale = fusion.temperatureScale.scale;
+  fusion.temperatureScale = updateTemperatureScale(fusion.temperatureScale, heightM, measurement);
+  const relativeChange = fusion.temperatureScale.scale / previousScale - 1;
+  fusion.relativeAltM += relativeChange * fusion.correction.uncorrectedClimbM;
 }
 
 function detectBarometerOutage(
@@ -83,6 +92,10 @@ function detectBarometerOutage(
   if (isAtRest || measuredAt < fusion.barometer.measuredAt) return false;
   fusion.outage ??= { startedAt: measuredAt, climbM: 0 };
   return measuredAt - fusion.outage.startedAt >= BAROMETER_START_DELAY_MS;
+}
+
+function isBarometricAltitudeObsolete({ source, barometer }: AltitudeFusion, now: number): boolean {
+  return source === 'barometer' && now - (barometer?.measuredAt ?? 0) > MAX_GAP_MS;
 }
 
 /** Returns the correction of the altitudes that are already recorded. */

@@ -18,6 +18,7 @@ export function fusePressure(
   fusion: AltitudeFusion,
   pressureHPa: number,
   measuredAt: number,
+  isStandingStill: boolean,
 ): AltitudeChange {
   const { barometer, outage, source, weatherHold } = fusion;
   const { motionMs, isInterrupted } = fusion.sincePressure;
@@ -30,7 +31,8 @@ export function fusePressure(
   const isGap = intervalMs > MAX_GAP_MS;
   const isAtRest = motionMs < Math.min(intervalMs / 2, MAX_WAKE_UP_MS);
   const scaledM =
-    filterPressure(barometer, pressureHPa, measuredAt) * fusion.temperatureScale.scale;
+    filterPressure(barometer, pressureHPa, measuredAt, isStandingStill) *
+    fusion.temperatureScale.scale;
   // The barometer overrules GPS after a short outage. After a long one, it includes the weather.
   const changeM = isGap && source === 'gps' ? 0 : scaledM - (outage?.climbM ?? 0);
 
@@ -38,6 +40,7 @@ export function fusePressure(
   const weatherM = isAtRest ? absorbWeatherM(weatherHold, changeM, measuredAt, intervalMs) : 0;
   const climbM = changeM - (weatherM ?? 0);
   fusion.relativeAltM += climbM;
+  fusion.correction.uncorrectedClimbM += climbM;
 
   const isOffsetLost = weatherM === null || (isAtRest ? intervalMs > MAX_RESTING_GAP_MS : isGap);
   return {

@@ -1,6 +1,7 @@
 import { computeSmoothingGain, MAX_GAP_MS, SECOND_MS } from '../durations';
 
-const SMOOTHING_MS = 30 * SECOND_MS;
+/** Removes the jitter between fixes and lags by about 3 m on a steep climb. */
+const SMOOTHING_MS = 20 * SECOND_MS;
 /** A step between fixes that exceeds this, plus the possible climb, is a spike. */
 const MAX_STEP_M = 30;
 const MAX_VERTICAL_SPEED_MPS = 1;
@@ -19,31 +20,43 @@ export interface GpsAltitudeFilter {
   lastMeasurement: GpsAltitude;
   bestVAccM: number;
   spikeCount: number;
+  /** A Pause or a ride ended since the last measurement. */
+  isInterrupted: boolean;
   /** The output of the filter. */
   altM: number;
 }
 
 export function createGpsAltitudeFilter(measurement: GpsAltitude): GpsAltitudeFilter {
   const { altM, vAccM } = measurement;
-  return { lastMeasurement: measurement, bestVAccM: vAccM, spikeCount: 0, altM };
+  return {
+    lastMeasurement: measurement,
+    bestVAccM: vAccM,
+    spikeCount: 0,
+    isInterrupted: false,
+    altM,
+  };
 }
 
-/** After `restarted`, the change of `filter.altM` is no climb. */
+/**
+ * Returns the meaning of the change of `filter.altM`: a climb (`accepted`), unobserved travel
+ * (`resumed`), or the correction of an error (`corrected`).
+ */
 export function filterGpsAltitude(
   filter: GpsAltitudeFilter,
   measurement: GpsAltitude,
-): 'accepted' | 'restarted' | 'rejected' {
+): 'accepted' | 'resumed' | 'corrected' | 'rejected' {
   const intervalMs = measurement.measuredAt - filter.lastMeasurement.measuredAt;
   const maxStepM = MAX_STEP_M + (MAX_VERTICAL_SPEED_MPS * intervalMs) / SECOND_MS;
   const isSpike = Math.abs(measurement.altM - filter.lastMeasurement.altM) > maxStepM;
   filter.spikeCount = isSpike ? filter.spikeCount + 1 : 0;
+  const isResumed = filter.isInterrupted || intervalMs > MAX_GAP_MS;
   if (
-    intervalMs > MAX_GAP_MS ||
+    isResumed ||
     filter.spikeCount > MAX_SPIKE_COUNT ||
     measurement.vAccM * RESTART_ACCURACY_RATIO <= filter.bestVAccM
   ) {
     Object.assign(filter, createGpsAltitudeFilter(measurement));
-    return 'restarted';
+    return isResumed ? 'resumed' : 'corrected';
   }
   if (isSpike) return 'rejected';
 

@@ -1,8 +1,9 @@
 import { MINUTE_MS, SECOND_MS } from '../durations';
 
-/** Faster than a person running down stairs. */
-const MAX_VERTICAL_SPEED_MPS = 1.2;
-const NOISE_MARGIN_RATIO = 2;
+/** Faster than a person on stairs. */
+const MAX_VERTICAL_SPEED_MPS = 0.8;
+/** A step within this multiple of the noise is not abrupt. */
+const NOISE_MARGIN_RATIO = 3;
 /** Gusts last up to 10 s. An abrupt change that persists is real, such as an elevator ride. */
 const MAX_GUST_DURATION_MS = 12 * SECOND_MS;
 /** In gusty wind, several gusts can follow each other without a lull. */

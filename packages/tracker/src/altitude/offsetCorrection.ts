@@ -4,7 +4,9 @@ import { MINUTE_MS, SECOND_MS } from '../durations';
 const GOOD_V_ACC_M = 10;
 const CORRECTION_GAIN = 0.05;
 /** GPS altitude errors last for minutes. A step on every fix would copy them into the altitude. */
-const CORRECTION_INTERVAL_MS = 30 * SECOND_MS;
+const CORRECTION_INTERVAL_MS = 45 * SECOND_MS;
+/** Where good fixes are rare, they catch up on the steps of this much time. */
+const MAX_BACKLOG_MS = 4 * MINUTE_MS;
 const CALIBRATION_DURATION_MS = 30 * MINUTE_MS;
 
 /**
@@ -17,7 +19,9 @@ export interface OffsetCorrection {
   /** The sum of the weights of the initialization steps, or null after initialization. */
   initializationWeight: number | null;
   calibratedUntil: number;
-  lastStepAt: number;
+  nextStepAt: number;
+  /** The height above the mean altitude of the fixes that set the offset. */
+  uncorrectedClimbM: number;
   /** Sums over the fixes since the last step. A fix weighs 1 / vAccM². */
   pending: { fixCount: number; weight: number; weightedErrorM: number };
 }
@@ -33,7 +37,8 @@ export function createOffsetCorrection(): OffsetCorrection {
     isApproximate: true,
     initializationWeight: 0,
     calibratedUntil: 0,
-    lastStepAt: 0,
+    nextStepAt: 0,
+    uncorrectedClimbM: 0,
     pending: { fixCount: 0, weight: 0, weightedErrorM: 0 },
   };
 }
@@ -44,6 +49,7 @@ export function createCalibratedOffsetCorrection(now: number): OffsetCorrection 
     isApproximate: false,
     initializationWeight: null,
     calibratedUntil: now + CALIBRATION_DURATION_MS,
+    nextStepAt: now + CALIBRATION_DURATION_MS,
   };
 }
 
@@ -65,19 +71,22 @@ export function correctOffset(
   pending.fixCount += 1;
   pending.weight += 1 / vAccM ** 2;
   pending.weightedErrorM += errorM / vAccM ** 2;
-  const isFirstFix = initializationWeight === 0;
-  if (!isFirstFix && measuredAt - correction.lastStepAt < CORRECTION_INTERVAL_MS) return null;
+  if (measuredAt < correction.nextStepAt) return null;
 
-  correction.lastStepAt = measuredAt;
+  const backlogMs = initializationWeight === null ? MAX_BACKLOG_MS : 0;
+  correction.nextStepAt =
+    Math.max(correction.nextStepAt, measuredAt - backlogMs) + CORRECTION_INTERVAL_MS;
   correction.pending = { fixCount: 0, weight: 0, weightedErrorM: 0 };
   const meanErrorM = pending.weightedErrorM / pending.weight;
   if (initializationWeight === null) {
+    correction.uncorrectedClimbM *= 1 - CORRECTION_GAIN;
     return { deltaM: CORRECTION_GAIN * meanErrorM, isInitialization: false };
   }
 
   const stepWeight = pending.weight / pending.fixCount;
   const gain = stepWeight / (initializationWeight + stepWeight);
-  const isComplete = gain <= CORRECTION_GAIN && (isGoodFix || correction.isApproximate);
+  correction.uncorrectedClimbM *= 1 - gain;
+  const isComplete = gain <= CORRECTION_GAIN;
   correction.initializationWeight = isComplete ? null : initializationWeight + stepWeight;
   return { deltaM: gain * meanErrorM, isInitialization: true };
 }

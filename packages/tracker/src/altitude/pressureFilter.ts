@@ -1,6 +1,11 @@
 import { convertPressureToAltitudeM } from '../convertPressureToAltitudeM';
 import { computeSmoothingGain, MINUTE_MS, SECOND_MS } from '../durations';
 import { createGustFilter, isGusty, rejectGusts, type GustFilter } from './gustFilter';
+import {
+  createNoiseEstimation,
+  updateNoiseEstimation,
+  type NoiseEstimation,
+} from './noiseEstimation';
 
 /** A barometer that delivers nothing for this long is unavailable. */
 export const BAROMETER_TIMEOUT_MS = 10 * SECOND_MS;
@@ -9,18 +14,16 @@ export const BAROMETER_TIMEOUT_MS = 10 * SECOND_MS;
 const MEDIAN_WINDOW_MS = 5 * SECOND_MS;
 /** The first sample can be a pulse, which the median reveals only after this time. */
 const WARM_UP_MS = 2.5 * SECOND_MS;
-/** A typical phone. */
-const INITIAL_NOISE_M = 0.3;
-const NOISE_TIME_CONSTANT_MS = MINUTE_MS;
-/** A larger deviation is a pulse or a gust, which must not inflate the noise estimate. */
-const MAX_NOISE_RATIO = 3;
-const MIN_NOISE_M = 0.1;
-/** The mean absolute second difference of white noise is this multiple of its deviation. */
-const SECOND_DIFFERENCE_RATIO = 1.95;
 /** Smoothing flattens real summits and dips, so it is only as strong as the noise requires. */
-const SMOOTHING_MS_PER_NOISE_M = 8 * SECOND_MS;
-/** Averages out the gusts that are too weak to be rejected. */
-const GUSTY_SMOOTHING_MS = 20 * SECOND_MS;
+const SMOOTHING_MS_PER_M2 = 18 * SECOND_MS;
+/** Also applies in gusty wind, to average out the gusts that are too weak to be rejected. */
+const MAX_SMOOTHING_MS = 20 * SECOND_MS;
+/** A user who stands still in gusty wind has no climb that smoothing could flatten. */
+const STANDSTILL_SMOOTHING_MS = 10 * MINUTE_MS;
+/** More than any phone shows in calm air. */
+const WINDY_NOISE_M = 0.7;
+/** About 1 hPa in the mountains. A larger change is a climb that is too steep for GPS to notice. */
+const MAX_WIND_ERROR_M = 12;
 
 /** All heights are standard-atmosphere altitudes. */
 export interface PressureFilter {
@@ -28,8 +31,7 @@ export interface PressureFilter {
   pressureHPa: number;
   measuredAt: number;
   window: { heightM: number; measuredAt: number }[];
-  /** Standard deviation of one sample. */
-  noiseM: number;
+  noise: NoiseEstimation;
   gustFilter: GustFilter;
   /** The output of the filter. */
   heightM: number;
@@ -42,7 +44,7 @@ export function createPressureFilter(pressureHPa: number, measuredAt: number): P
     pressureHPa,
     measuredAt,
     window: [{ heightM, measuredAt }],
-    noiseM: INITIAL_NOISE_M,
+    noise: createNoiseEstimation(heightM, measuredAt),
     gustFilter: createGustFilter(heightM),
     heightM,
   };
@@ -53,45 +55,46 @@ export function filterPressure(
   filter: PressureFilter,
   pressureHPa: number,
   measuredAt: number,
+  isStandingStill: boolean,
 ): number {
-  const previousHeightM = filter.heightM;
   const intervalMs = measuredAt - filter.measuredAt;
-  if (intervalMs > BAROMETER_TIMEOUT_MS) {
-    const { startedAt, noiseM } = filter;
-    Object.assign(filter, createPressureFilter(pressureHPa, measuredAt), { startedAt, noiseM });
-    return filter.heightM - previousHeightM;
-  }
-
   filter.pressureHPa = pressureHPa;
   filter.measuredAt = measuredAt;
   filter.window = filter.window.filter((entry) => measuredAt - entry.measuredAt < MEDIAN_WINDOW_MS);
-  filter.window.unshift({ heightM: convertPressureToAltitudeM(pressureHPa), measuredAt });
-  const heightsM = filter.window.map((entry) => entry.heightM);
-  updateNoise(filter, heightsM, intervalMs);
-  const medianM = computeMedian(heightsM);
-  if (measuredAt - filter.startedAt < WARM_UP_MS) {
+  filter.window.push({ heightM: convertPressureToAltitudeM(pressureHPa), measuredAt });
+  const medianM = computeMedian(filter.window.map((entry) => entry.heightM));
+
+  const isWarmingUp = measuredAt - filter.startedAt < WARM_UP_MS;
+  if (isWarmingUp || intervalMs > BAROMETER_TIMEOUT_MS) {
+    const jumpM = medianM - filter.heightM;
     filter.heightM = medianM;
     filter.gustFilter = createGustFilter(medianM);
-    return 0;
+    return isWarmingUp ? 0 : jumpM;
   }
 
-  const { gustFilter, noiseM } = filter;
-  const heightM = rejectGusts(gustFilter, medianM, noiseM, measuredAt, intervalMs);
-  const smoothingMs = isGusty(gustFilter, measuredAt)
-    ? GUSTY_SMOOTHING_MS
-    : SMOOTHING_MS_PER_NOISE_M * noiseM;
-  filter.heightM += computeSmoothingGain(intervalMs, smoothingMs) * (heightM - filter.heightM);
-  return filter.heightM - previousHeightM;
+  const { noiseM } = filter.noise;
+  const heightM = rejectGusts(filter.gustFilter, medianM, noiseM, measuredAt, intervalMs);
+  updateNoiseEstimation(filter.noise, heightM, measuredAt);
+  const smoothingMs = selectSmoothingMs(filter, heightM, isStandingStill);
+  const changeM = computeSmoothingGain(intervalMs, smoothingMs) * (heightM - filter.heightM);
+  filter.heightM += changeM;
+  return changeM;
 }
 
-function updateNoise(filter: PressureFilter, heightsM: number[], intervalMs: number): void {
-  const [firstM, secondM, thirdM] = heightsM;
-  if (firstM === undefined || secondM === undefined || thirdM === undefined) return;
-  // The second difference is zero on a steady climb.
-  const deviationM = Math.abs(firstM - 2 * secondM + thirdM) / SECOND_DIFFERENCE_RATIO;
-  const errorM = Math.min(deviationM, MAX_NOISE_RATIO * filter.noiseM) - filter.noiseM;
-  const gain = computeSmoothingGain(intervalMs, NOISE_TIME_CONSTANT_MS);
-  filter.noiseM = Math.max(MIN_NOISE_M, filter.noiseM + gain * errorM);
+function selectSmoothingMs(
+  filter: PressureFilter,
+  heightM: number,
+  isStandingStill: boolean,
+): number {
+  const { noiseM } = filter.noise;
+  const hasGusts = isGusty(filter.gustFilter, filter.measuredAt);
+  const isWindy = hasGusts || noiseM > WINDY_NOISE_M;
+  if (isWindy && isStandingStill && Math.abs(heightM - filter.heightM) < MAX_WIND_ERROR_M) {
+    return STANDSTILL_SMOOTHING_MS;
+  }
+  return hasGusts
+    ? MAX_SMOOTHING_MS
+    : Math.min(SMOOTHING_MS_PER_M2 * noiseM ** 2, MAX_SMOOTHING_MS);
 }
 
 /** Sorts `values` in place. */

@@ -26,7 +26,7 @@ export function processCommand(
     case 'floorCalibration':
       return applyFloorCalibration(context, event.floor);
     case 'footprintDeleted':
-      return discardFootprint(state, event.date);
+      return discardFootprint(context, event.date);
     case 'configuration':
       return applyConfiguration(state, event.configuration);
   }
@@ -65,9 +65,16 @@ function applyFloorCalibration({ state, outputs }: EventContext, floor: number):
   outputs.push({ type: 'floorHeightCalibrated', floorHeightM });
 }
 
-function discardFootprint(state: TrackerState, date: string): void {
+function discardFootprint({ state, findFootprint }: EventContext, date: string): void {
   if (state.recorder.footprint?.date !== date) return;
-  state.recorder = { ...createRecorder(), segmentStartReason: state.recorder.segmentStartReason };
+  const { lastPoint, segmentStartReason } = state.recorder;
+  const storedFootprint = findFootprint(date);
+  // The start of a deleted segment group is restated, so that later points do not join an earlier one.
+  const isLastGroupDeleted = storedFootprint && lastPoint && storedFootprint.endedAt < lastPoint.t;
+  state.recorder = {
+    ...createRecorder(),
+    segmentStartReason: isLastGroupDeleted ? 'vehicle' : segmentStartReason,
+  };
   state.sampleBuffer = [];
 }
 

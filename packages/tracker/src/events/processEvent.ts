@@ -1,14 +1,15 @@
-import { reinitializeOffset } from '../altitude/altitudeFusion';
+import { resumeAltitude } from '../altitude/altitudeFusion';
 import { MINUTE_MS, SECOND_MS } from '../durations';
 import { createSignalMonitor } from '../indoor/signalLoss';
 import { detectVehicleFromActivity, expireRide } from '../motion/vehicleDetection';
 import { createPath } from '../position/path';
 import { endSegment, flushFootprint } from '../recording/Recorder';
-import type { Movement } from '../recording/Sample';
+import type { MeasuredMovement } from '../recording/Sample';
 import { getInterruption, updateTrackingState } from '../stateMachine';
 import type { TrackerEvent } from '../TrackerEvent';
 import type { EventContext, TrackerState } from '../TrackerState';
 import { advanceTime } from './advanceTime';
+import { applyAltitudeChange } from './applyAltitudeChange';
 import { processCommand } from './processCommand';
 import { processLocation } from './processLocation';
 import { processPressure } from './processPressure';
@@ -34,10 +35,10 @@ export function processEvent(context: EventContext, event: TrackerEvent): void {
   const interruption = getInterruption(state);
   if (interruption !== previousInterruption) {
     if (interruption) beginInterruption(state, interruption);
-    else endInterruption(state);
+    else endInterruption(context);
   }
   updateTrackingState(state);
-  routeMovement(context, event, movement);
+  routeMovement(context, movement);
 
   if (state.trackingState !== previousTrackingState) {
     outputs.push({ type: 'trackingStateChanged', trackingState: state.trackingState });
@@ -49,7 +50,7 @@ export function processEvent(context: EventContext, event: TrackerEvent): void {
   }
 }
 
-function applyEvent(context: EventContext, event: TrackerEvent): Movement | null {
+function applyEvent(context: EventContext, event: TrackerEvent): MeasuredMovement | null {
   const { state } = context;
   switch (event.type) {
     case 'tick':
@@ -75,11 +76,10 @@ function beginInterruption(state: TrackerState, reason: 'pause' | 'vehicle'): vo
   endSegment(state.recorder, reason);
 }
 
-function endInterruption(state: TrackerState): void {
+function endInterruption(context: EventContext): void {
+  const { state } = context;
   state.path = createPath();
-  state.altitude.gps = null;
-  state.altitude.sincePressure.isInterrupted = true;
-  if (reinitializeOffset(state.altitude, state.clock.now)) state.recorder.correctableRange = null;
+  applyAltitudeChange(context, resumeAltitude(state.altitude, state.clock.now));
 }
 
 function isSaveDue({ clock, lastOutputAt, recorder }: TrackerState, event: TrackerEvent): boolean {

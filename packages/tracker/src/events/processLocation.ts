@@ -6,29 +6,37 @@ import { createSpeedEstimation, estimateSpeedMps } from '../motion/speedEstimati
 import { detectVehicleFromSpeed, exceedsPedestrianSpeed } from '../motion/vehicleDetection';
 import { parseFix, validateFix } from '../position/fixValidation';
 import { USABLE_H_ACC_M, type MeasuredFix } from '../position/MeasuredFix';
-import { createPath, extendPath } from '../position/path';
+import { createPath, extendPath, isDisconnected } from '../position/path';
 import { endSegment } from '../recording/Recorder';
-import type { Movement } from '../recording/Sample';
+import type { MeasuredMovement } from '../recording/Sample';
 import { isAtRest } from '../stateMachine';
 import type { LocationEvent } from '../TrackerEvent';
 import type { EventContext, TrackerState } from '../TrackerState';
 import { applyAltitudeChange } from './applyAltitudeChange';
 
 /** Returns the movement since the previous fix, or null when the fix is not usable. */
-export function processLocation(context: EventContext, event: LocationEvent): Movement | null {
+export function processLocation(
+  context: EventContext,
+  event: LocationEvent,
+): MeasuredMovement | null {
   const { state } = context;
   const { now, offsetMs } = state.clock;
   const fix = parseFix(event, event.t + offsetMs);
   if (!fix) return null;
   const verdict = validateFix(state.fixValidation, fix, now);
   if (verdict === 'rejected') return null;
-  if (verdict === 'jumped') discardPositionHistory(state);
+  if (verdict === 'jumped') {
+    state.speed = createSpeedEstimation();
+    state.motion = createMotionDetection();
+    restartPath(state);
+  }
 
   const { lat, lon, hAccM, speedMps } = fix;
   state.lastFix = { t: event.t, receivedAt: now - offsetMs, lat, lon, hAccM, speedMps };
   monitorFix(state.signal, fix, now);
   if (hAccM > USABLE_H_ACC_M) return null;
 
+  if (isDisconnected(state.path, fix)) restartPath(state);
   detectMotion(state, fix);
   const gpsAltitude = parseGpsAltitude(event, fix.measuredAt);
   const isIndoors = state.signal.loss?.isOutdoors === false;
@@ -36,13 +44,16 @@ export function processLocation(context: EventContext, event: LocationEvent): Mo
     ? fuseGpsAltitude(state.altitude, gpsAltitude, { isAtRest: isAtRest(state), isIndoors })
     : NO_ALTITUDE_CHANGE;
   applyAltitudeChange(context, change);
-  return { distanceM: extendPath(state.path, fix), climbM: change.climbM, floorChange: 0 };
+  return {
+    measuredAt: fix.measuredAt,
+    distanceM: extendPath(state.path, fix),
+    climbM: change.climbM,
+    floorChange: 0,
+  };
 }
 
-function discardPositionHistory(state: TrackerState): void {
+function restartPath(state: TrackerState): void {
   state.path = createPath();
-  state.speed = createSpeedEstimation();
-  state.motion = createMotionDetection();
   state.sampleBuffer = [];
   endSegment(state.recorder, 'positionJump');
 }

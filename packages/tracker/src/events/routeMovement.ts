@@ -1,28 +1,26 @@
 import { getFusedAltM, getLiveBarometer } from '../altitude/altitudeFusion';
-import { SECOND_MS } from '../durations';
+import { isCurrent, SECOND_MS } from '../durations';
 import { isSelfPropelled } from '../motion/motionDetection';
+import { isRideSuspected } from '../motion/vehicleDetection';
 import type { MeasuredFix } from '../position/MeasuredFix';
 import { recordSample } from '../recording/recordSample';
-import type { Movement, Sample } from '../recording/Sample';
+import type { MeasuredMovement, Sample } from '../recording/Sample';
 import { bufferSample, drainSamples } from '../recording/sampleBuffer';
 import { getInterruption, isLogging } from '../stateMachine';
-import type { TrackerEvent } from '../TrackerEvent';
 import type { EventContext, TrackerState } from '../TrackerState';
 
 /** The filters need this long to reach their final values after the user stops. */
 const SETTLING_DURATION_MS = 20 * SECOND_MS;
-/** A fix describes the present for this long. */
-const CURRENT_FIX_AGE_MS = 5 * SECOND_MS;
 
 /** Records `movement`, or buffers it while it is unclear whether the user is under way. */
 export function routeMovement(
   context: EventContext,
-  event: TrackerEvent,
-  movement: Movement | null,
+
+  movement: MeasuredMovement | null,
 ): void {
   const { state } = context;
   const { now, offsetMs } = state.clock;
-  const measuredAt = movement && event.type === 'location' ? event.t + offsetMs : now;
+  const measuredAt = movement?.measuredAt ?? now;
 
   if (isRecording(state, measuredAt)) {
     if (state.sampleBuffer.length > 0) {
@@ -30,18 +28,18 @@ export function routeMovement(
         recordSample(context, sample);
       }
     }
-    if (movement) recordSample(context, createSample(state, movement, measuredAt));
+    if (movement) recordSample(context, createSample(state, movement));
   } else if (movement && canBuffer(state, measuredAt)) {
-    bufferSample(state.sampleBuffer, createSample(state, movement, measuredAt));
+    bufferSample(state.sampleBuffer, createSample(state, movement));
   }
 }
 
 function isRecording(state: TrackerState, measuredAt: number): boolean {
-  if (!isLogging(state) || measuredAt < state.vehicle.suspectedUntil) return false;
-  return (
-    state.activity !== 'stationary' ||
-    measuredAt - (state.lastMotionAt ?? 0) <= SETTLING_DURATION_MS
-  );
+  if (getInterruption(state) || isRideSuspected(state.vehicle, measuredAt)) return false;
+  const lastMotionAt = state.lastMotionAt ?? 0;
+  // A late batch can deliver the fixes of a walk after the tracker has come to rest.
+  if (!isLogging(state)) return measuredAt < lastMotionAt;
+  return state.activity !== 'stationary' || measuredAt - lastMotionAt <= SETTLING_DURATION_MS;
 }
 
 function canBuffer(state: TrackerState, measuredAt: number): boolean {
@@ -50,7 +48,8 @@ function canBuffer(state: TrackerState, measuredAt: number): boolean {
   return interruption === 'vehicle' ? isCurrent(state.path.position, measuredAt) : !interruption;
 }
 
-function createSample(state: TrackerState, movement: Movement, measuredAt: number): Sample {
+function createSample(state: TrackerState, movement: MeasuredMovement): Sample {
+  const { measuredAt } = movement;
   const { altitude, path, signal } = state;
   const barometer = getLiveBarometer(altitude, measuredAt);
   const gpsAltitude = altitude.gps?.lastMeasurement ?? null;
@@ -59,6 +58,7 @@ function createSample(state: TrackerState, movement: Movement, measuredAt: numbe
     position: selectPosition(state, measuredAt),
     altM: getFusedAltM(altitude) ?? 0,
     isBarometric: altitude.source === 'barometer',
+    temperatureScale: altitude.temperatureScale.scale,
     gpsAltM: isCurrent(gpsAltitude, measuredAt) ? gpsAltitude.altM : null,
     pressureHPa: barometer?.pressureHPa ?? null,
     speedMps: isCurrent(path.position, measuredAt) ? path.position.speedMps : null,
@@ -79,11 +79,4 @@ function selectPosition(state: TrackerState, measuredAt: number): MeasuredFix | 
   // During GPS warm-up, the last position can be from the previous walk.
   const isFromThisRun = isLogging(state) && position.measuredAt >= state.fixValidation.runStartedAt;
   return isFromThisRun || state.signal.loss || isCurrent(position, measuredAt) ? position : null;
-}
-
-function isCurrent<T extends { measuredAt: number }>(
-  measurement: T | null,
-  now: number,
-): measurement is T {
-  return measurement !== null && now - measurement.measuredAt <= CURRENT_FIX_AGE_MS;
 }

@@ -1,11 +1,14 @@
+import { computeMaxDriftM } from '../altitude/ascent';
 import { SECOND_MS } from '../durations';
-import { FLOOR_HEIGHT_RANGE_M, isInRange } from '../ranges';
+import { clampToRange, FLOOR_HEIGHT_RANGE_M, isInRange } from '../ranges';
 
 /** Keeps the floor from flickering on a half landing. */
 const FLOOR_HYSTERESIS_M = 0.5;
 /** A floor is settled when the height is this steady. Even a slow climb changes it faster. */
 const SETTLED_TOLERANCE_M = 0.4;
 const SETTLED_DURATION_MS = 5 * SECOND_MS;
+/** Covers the noise and a phone that moves from the pocket to the hand. */
+const SAME_LEVEL_M = 1;
 
 export interface FloorEstimate {
   /** Height above the entry floor. */
@@ -13,6 +16,8 @@ export interface FloorEstimate {
   floor: number;
   /** The last floor on which the height was steady. */
   settledFloor: number;
+  settledClimbM: number;
+  updatedAt: number;
   steadyClimbM: number;
   steadySince: number;
 }
@@ -23,7 +28,15 @@ export function createFloorEstimate(
   now: number,
 ): FloorEstimate {
   const floor = roundToFloor(climbM, floorHeightM);
-  return { climbM, floor, settledFloor: 0, steadyClimbM: climbM, steadySince: now };
+  return {
+    climbM,
+    floor,
+    settledFloor: 0,
+    settledClimbM: climbM,
+    updatedAt: now,
+    steadyClimbM: climbM,
+    steadySince: now,
+  };
 }
 
 /** Returns the change of the settled floor. */
@@ -34,6 +47,7 @@ export function updateFloor(
   now: number,
 ): number {
   estimate.climbM += changeM;
+  cancelWeatherDrift(estimate, now);
   const { climbM } = estimate;
   if (Math.abs(climbM - estimate.floor * floorHeightM) > floorHeightM / 2 + FLOOR_HYSTERESIS_M) {
     estimate.floor = roundToFloor(climbM, floorHeightM);
@@ -46,6 +60,7 @@ export function updateFloor(
   if (now - estimate.steadySince < SETTLED_DURATION_MS) return 0;
   const floorChange = estimate.floor - estimate.settledFloor;
   estimate.settledFloor = estimate.floor;
+  if (Math.abs(climbM - estimate.settledClimbM) > SAME_LEVEL_M) estimate.settledClimbM = climbM;
   return floorChange;
 }
 
@@ -64,6 +79,14 @@ export function calibrateFloor(
   if (isInRange(impliedFloorHeightM, FLOOR_HEIGHT_RANGE_M)) return impliedFloorHeightM;
   estimate.climbM = floor * floorHeightM;
   return null;
+}
+
+function cancelWeatherDrift(estimate: FloorEstimate, now: number): void {
+  const deviationM = estimate.climbM - estimate.settledClimbM;
+  const maxDriftM = computeMaxDriftM(now - estimate.updatedAt);
+  estimate.updatedAt = now;
+  if (Math.abs(deviationM) > SAME_LEVEL_M) return;
+  estimate.climbM -= clampToRange(deviationM, { min: -maxDriftM, max: maxDriftM });
 }
 
 function roundToFloor(climbM: number, floorHeightM: number): number {

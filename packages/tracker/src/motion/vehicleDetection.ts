@@ -2,7 +2,7 @@ import { MINUTE_MS, SECOND_MS } from '../durations';
 import { isInRange, type NumberRange } from '../ranges';
 import type { Activity } from '../TrackerEvent';
 import { isSelfPropelled } from './motionDetection';
-import { extendStreak, getStreakDurationMs, type Streak } from './Streak';
+import { extendStreak, getStreakDurationMs, isStreakActive, type Streak } from './Streak';
 
 /** 25 km/h. */
 const MAX_RUNNING_SPEED_MPS = 7;
@@ -17,15 +17,15 @@ const RIDE_END_PEDESTRIAN_DURATION_MS = 75 * SECOND_MS;
 const RIDE_END_TIMEOUT_MS = 5 * MINUTE_MS;
 /** 30 km/h: town traffic exceeds it between stops. */
 const RIDE_CONTINUATION_SPEED_MPS = 8.3;
-/** Covers the slow corners before the platform reports `automotive`. */
-const SUSPICION_TIMEOUT_MS = 15 * SECOND_MS;
+/** Platforms report `automotive` within this time. Otherwise, the user is a cyclist. */
+const MAX_SUSPICION_DURATION_MS = MINUTE_MS;
 
 export interface VehicleDetection {
   isInVehicle: boolean;
   /** The last time that the activity or the speed indicated a vehicle. */
   lastEvidenceAt: number;
-  /** Until this time, the speed is too high for the activity, but no ride is confirmed. */
-  suspectedUntil: number;
+  /** The fixes that are too fast for the activity. A slow corner does not end this streak. */
+  suspectStreak: Streak | null;
   fastStreak: Streak | null;
   pedestrianStreak: Streak | null;
 }
@@ -34,7 +34,7 @@ export function createVehicleDetection(): VehicleDetection {
   return {
     isInVehicle: false,
     lastEvidenceAt: 0,
-    suspectedUntil: 0,
+    suspectStreak: null,
     fastStreak: null,
     pedestrianStreak: null,
   };
@@ -65,7 +65,7 @@ export function detectVehicleFromSpeed(
   if (!detection.isInVehicle) {
     const mayBeCycling = activity === 'cycling' || activity === 'unknown';
     if (isFast || (!mayBeCycling && speedMps > MAX_RUNNING_SPEED_MPS)) {
-      detection.suspectedUntil = measuredAt + SUSPICION_TIMEOUT_MS;
+      detection.suspectStreak = extendStreak(detection.suspectStreak, measuredAt);
     }
     return;
   }
@@ -78,6 +78,14 @@ export function detectVehicleFromSpeed(
   if (getStreakDurationMs(detection.pedestrianStreak) >= RIDE_END_PEDESTRIAN_DURATION_MS) {
     detection.isInVehicle = false;
   }
+}
+
+/** The speed suggests a ride that is not yet confirmed. */
+export function isRideSuspected({ suspectStreak }: VehicleDetection, now: number): boolean {
+  return (
+    isStreakActive(suspectStreak, now) &&
+    getStreakDurationMs(suspectStreak) < MAX_SUSPICION_DURATION_MS
+  );
 }
 
 export function expireRide(detection: VehicleDetection, now: number): void {

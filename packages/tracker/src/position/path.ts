@@ -1,28 +1,51 @@
-import { MAX_GAP_MS } from '../durations';
+import { isCurrent, MAX_GAP_MS, MIN_SAMPLE_INTERVAL_MS, SECOND_MS } from '../durations';
+import { estimateDistanceM } from '../geodesy';
 import { countDistanceM, createDistanceCounter, type DistanceCounter } from './distance';
-import { GOOD_H_ACC_M, type MeasuredFix } from './MeasuredFix';
+import type { MeasuredFix } from './MeasuredFix';
 import { filterPosition, type FilteredFix } from './positionFilter';
+
+/** Two usable fixes of the same position can be this far apart. */
+const MAX_FIX_ERROR_M = 300;
+/** From standstill to a run. */
+const MAX_SPEED_GAIN_MPS = 4;
 
 /** An uninterrupted run of usable fixes. */
 export interface Path {
   /** The position that a point stores. */
-  position: MeasuredFix | null;
-  filteredFix: FilteredFix | null;
+  position: FilteredFix | null;
   distanceCounter: DistanceCounter | null;
 }
 
 export function createPath(): Path {
-  return { position: null, filteredFix: null, distanceCounter: null };
+  return { position: null, distanceCounter: null };
 }
 
 /** Returns the distance in meters that `fix` adds. */
 export function extendPath(path: Path, fix: MeasuredFix): number {
-  if (path.position && fix.measuredAt - path.position.measuredAt > MAX_GAP_MS) {
-    Object.assign(path, createPath());
+  const { position, distanceCounter } = path;
+  if (!position || !distanceCounter || fix.measuredAt - position.measuredAt > MAX_GAP_MS) {
+    path.position = filterPosition(null, fix);
+    path.distanceCounter = createDistanceCounter(fix);
+    return 0;
   }
-  path.filteredFix = filterPosition(path.filteredFix, fix);
-  // The filter's lag would only make a good fix worse.
-  path.position = fix.hAccM <= GOOD_H_ACC_M ? fix : path.filteredFix;
-  path.distanceCounter ??= createDistanceCounter(path.filteredFix);
-  return countDistanceM(path.distanceCounter, path.filteredFix);
+  if (fix.measuredAt - position.measuredAt < MIN_SAMPLE_INTERVAL_MS) return 0;
+  path.position = filterPosition(position, fix);
+  return countDistanceM(distanceCounter, path.position);
+}
+
+/** Returns false when no current fix can tell. */
+export function isStandingStill({ position, distanceCounter }: Path, now: number): boolean {
+  return isCurrent(position, now) && distanceCounter?.isCrediting === false;
+}
+
+/** Detects travel between the path and `fix` that was not observed, such as a subway ride. */
+export function isDisconnected({ position, distanceCounter }: Path, fix: MeasuredFix): boolean {
+  if (!position || !distanceCounter) return false;
+  const distanceM = estimateDistanceM(position, fix);
+  if (distanceM <= MAX_FIX_ERROR_M) return false;
+
+  const intervalMs = fix.measuredAt - position.measuredAt;
+  const lastSpeedMps = position.speedMps ?? distanceCounter.odometer.lastStepSpeedMps;
+  const maxDistanceM = ((lastSpeedMps + MAX_SPEED_GAIN_MPS) * intervalMs) / SECOND_MS;
+  return intervalMs > MAX_GAP_MS || distanceM > maxDistanceM;
 }

@@ -1,21 +1,21 @@
 import { SECOND_MS } from '../durations';
 import { normalizeLongitude } from '../geodesy';
-import type { MeasuredFix } from './MeasuredFix';
+import { GOOD_H_ACC_M, type MeasuredFix } from './MeasuredFix';
 
-/** Follows a 5 m fix within about 2 s and averages 65 m fixes over about 30 s. */
-const PROCESS_NOISE_M2_PER_S = 5;
+/** The unknown travel between fixes. At 1 Hz, it averages 65 m fixes over about 20 s. */
+const TRAVEL_SPEED_MPS = 2.2;
 
 export interface FilteredFix extends MeasuredFix {
   varianceM2: number;
 }
 
-/** One step of a Kalman filter that models the position as a random walk. */
+/** One step of a Kalman filter. Good fixes pass unchanged, because smoothing cuts corners. */
 export function filterPosition(previous: FilteredFix | null, fix: MeasuredFix): FilteredFix {
-  const fixVarianceM2 = fix.hAccM * fix.hAccM;
-  if (!previous) return { ...fix, varianceM2: fixVarianceM2 };
+  const fixVarianceM2 = Math.max(0, fix.hAccM - GOOD_H_ACC_M) ** 2;
+  if (!previous || fixVarianceM2 === 0) return { ...fix, varianceM2: fixVarianceM2 };
 
   const intervalS = (fix.measuredAt - previous.measuredAt) / SECOND_MS;
-  const predictedVarianceM2 = previous.varianceM2 + PROCESS_NOISE_M2_PER_S * intervalS ** 2;
+  const predictedVarianceM2 = previous.varianceM2 + (TRAVEL_SPEED_MPS * intervalS) ** 2;
   const gain = predictedVarianceM2 / (predictedVarianceM2 + fixVarianceM2);
   return {
     lat: previous.lat + gain * (fix.lat - previous.lat),

@@ -48,8 +48,8 @@ export function createRecorder(): Recorder {
 }
 
 export function endSegment(recorder: Recorder, reason: SegmentStartReason): void {
-  // A vehicle also ends the segment group, so it outranks the other reasons.
-  if (recorder.segmentStartReason !== 'vehicle') recorder.segmentStartReason = reason;
+  // The first reason stands, but a vehicle outranks it, because it also ends the segment group.
+  if (!recorder.segmentStartReason || reason === 'vehicle') recorder.segmentStartReason = reason;
   recorder.movementCounter = createMovementCounter();
 }
 

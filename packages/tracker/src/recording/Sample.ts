@@ -1,12 +1,16 @@
 import type { UncertainPosition } from '../position/MeasuredFix';
 
 /** The movement since the previous sample. */
-export interface Movement {
+interface Movement {
   distanceM: number;
   /** Signed, before hysteresis. */
   climbM: number;
   /** The change of the settled floor. */
   floorChange: number;
+}
+
+export interface MeasuredMovement extends Movement {
+  measuredAt: number;
 }
 
 /** The filtered result of one fix or pressure reading: a candidate for a point. */
@@ -18,6 +22,8 @@ export interface Sample extends Movement {
   /** 0 while no sensor has given an altitude. Initialization corrects it later. */
   altM: number;
   isBarometric: boolean;
+  /** The factor that `climbM` includes. */
+  temperatureScale: number;
   gpsAltM: number | null;
   pressureHPa: number | null;
   speedMps: number | null;

@@ -1,5 +1,6 @@
 import { countClimbM, createAscentCounter, type AscentCounter } from '../altitude/ascent';
-import { SECOND_MS } from '../durations';
+import { addToScaledSum, createScaledSum, type ScaledSum } from '../altitude/scaleRevision';
+import { HOUR_MS, SECOND_MS } from '../durations';
 import type { Totals } from '../TrackerOutput';
 import type { Sample } from './Sample';
 
@@ -7,21 +8,35 @@ import type { Sample } from './Sample';
 const MAX_PROGRESS_INTERVAL_MS = 10 * SECOND_MS;
 /** A longer interval counts for as long as its distance takes at this speed. */
 const SLOW_WALKING_SPEED_MPS = 0.5;
+/** After a longer rest, a new temperature scale no longer applies to the earlier climbs. */
+const MAX_REST_MS = 2 * HOUR_MS;
 
 export interface MovementCounter {
   ascentCounter: AscentCounter;
+  ascentSum: ScaledSum;
+  descentSum: ScaledSum;
+  lastSampleT: number | null;
   lastProgressT: number | null;
 }
 
 export function createMovementCounter(): MovementCounter {
-  return { ascentCounter: createAscentCounter(), lastProgressT: null };
+  return {
+    ascentCounter: createAscentCounter(),
+    ascentSum: createScaledSum(),
+    descentSum: createScaledSum(),
+    lastSampleT: null,
+    lastProgressT: null,
+  };
 }
 
 /** Returns what `sample` adds to the totals, or null when it shows no progress. */
 export function countMovement(counter: MovementCounter, sample: Sample): Totals | null {
   const { t, distanceM, floorChange } = sample;
+  const intervalMs = Math.max(0, t - (counter.lastSampleT ?? t));
+  if (intervalMs > MAX_REST_MS) Object.assign(counter, createMovementCounter());
+  counter.lastSampleT = Math.max(counter.lastSampleT ?? t, t);
   const lastProgressT = (counter.lastProgressT ??= t);
-  const climbM = countClimbM(counter.ascentCounter, sample.climbM, sample.isBarometric);
+  const climbM = countClimbM(counter.ascentCounter, sample.climbM, intervalMs, sample.isBarometric);
   if (distanceM === 0 && climbM === 0 && floorChange === 0 && !sample.isMovingWithoutSignal) {
     return null;
   }
@@ -31,8 +46,8 @@ export function countMovement(counter: MovementCounter, sample: Sample): Totals 
   const maxMovingTimeMs = Math.max(MAX_PROGRESS_INTERVAL_MS, walkingTimeMs);
   return {
     distanceM,
-    ascentM: Math.max(0, climbM),
-    descentM: Math.max(0, -climbM),
+    ascentM: addToScaledSum(counter.ascentSum, Math.max(0, climbM), sample.temperatureScale),
+    descentM: addToScaledSum(counter.descentSum, Math.max(0, -climbM), sample.temperatureScale),
     movingTimeMs: Math.min(counter.lastProgressT - lastProgressT, maxMovingTimeMs),
     floorsClimbed: Math.max(0, floorChange),
   };

@@ -85,7 +85,8 @@ function getSegmentStartReason(
 ): SegmentStartReason | null {
   if (footprint.pointCount === 0) return 'footprintStart';
   const isGap = !recorder.lastPoint || t - recorder.lastPoint.t > MAX_GAP_MS;
-  return recorder.segmentStartReason ?? (isGap ? 'timeGap' : null);
+  const reason = recorder.segmentStartReason;
+  return isGap && (reason === null || reason === 'positionJump') ? 'timeGap' : reason;
 }
 
 function extendCorrectableRange(

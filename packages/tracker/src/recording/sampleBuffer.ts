@@ -4,7 +4,11 @@ import type { Sample } from './Sample';
 /** Covers the lag of activity detection and of the speed rule. */
 const BUFFER_DURATION_MS = 90 * SECOND_MS;
 /** Samples within one interval are merged, which bounds the size of the state. */
-const BUFFER_INTERVAL_MS = 3 * SECOND_MS;
+const BUFFER_INTERVAL_MS = 5 * SECOND_MS;
+/** Above the noise of the filtered altitude. */
+const MIN_CLIMB_M = 1;
+/** The first steps precede the first sample that shows them by up to this time. */
+const MOVEMENT_LAG_MS = 15 * SECOND_MS;
 
 /** Keeps the recent samples that are not recorded, in case they turn out to be movement. */
 export function bufferSample(buffer: Sample[], sample: Sample): void {
@@ -25,7 +29,14 @@ export function bufferSample(buffer: Sample[], sample: Sample): void {
   };
 }
 
-/** Empties `buffer` and returns its samples that are still recent at the time `t`. */
+/** Empties `buffer`. Returns its samples from the start of the movement that leads up to `t`. */
 export function drainSamples(buffer: Sample[], t: number): Sample[] {
-  return buffer.splice(0).filter((sample) => t - sample.t <= BUFFER_DURATION_MS);
+  const recentSamples = buffer.splice(0).filter((sample) => t - sample.t <= BUFFER_DURATION_MS);
+  let climbM = 0;
+  const firstMovingSample = recentSamples.find((sample) => {
+    climbM += sample.climbM;
+    return sample.distanceM > 0 || Math.abs(climbM) >= MIN_CLIMB_M;
+  });
+  const startT = (firstMovingSample?.t ?? t) - MOVEMENT_LAG_MS;
+  return recentSamples.filter((sample) => sample.t >= startT);
 }
