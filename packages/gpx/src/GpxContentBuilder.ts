@@ -7,6 +7,8 @@ import { parseCoordinate, parseDecimal, parseTime } from './parseValues';
 
 /** Real files, extensions included, are about 8 elements deep. */
 const MAX_ELEMENT_DEPTH = 64;
+/** Longer `name`, `ele` and `time` text is cut. */
+const MAX_VALUE_LENGTH = 100_000;
 
 type GetAttributes = () => Record<string, string>;
 
@@ -55,11 +57,12 @@ export class GpxContentBuilder {
 
   /** Decodes character references and XML's five predefined entities, and no custom entity. */
   appendEscapedText(text: string): void {
-    if (this.isValueElement) this.text += text.includes('&') ? decodeXML(text) : text;
+    if (!this.isValueElement) return;
+    this.appendLiteralText(text.includes('&') ? decodeXML(text.slice(0, MAX_VALUE_LENGTH)) : text);
   }
 
   appendLiteralText(text: string): void {
-    if (this.isValueElement) this.text += text;
+    if (this.isValueElement) this.text += text.slice(0, MAX_VALUE_LENGTH - this.text.length);
   }
 
   closeElement(): void {

@@ -73,6 +73,10 @@ describe('content', () => {
     expect(readText(wrapWaypointName(nameXml)).waypoints[0].name).toBe(expectedName);
   });
 
+  it('cuts a name at 100,000 characters', () => {
+    expect(readText(wrapWaypointName('x'.repeat(200_000))).waypoints[0].name).toHaveLength(100_000);
+  });
+
   it('does not expand custom entities', () => {
     const doctype = '<!DOCTYPE gpx [<!ENTITY a "text"><!ENTITY b "&a;&a;">]>';
 

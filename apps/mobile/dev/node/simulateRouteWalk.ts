@@ -11,7 +11,7 @@ import { computeDistanceM, type Position } from '@hiking/tracker';
 
 import type { RouteIndex } from '../../src/features/routes/geometry/RouteIndex';
 import {
-  INITIAL_ROUTE_PROGRESS,
+  createRouteProgress,
   isOffRoute,
   updateRouteProgress,
 } from '../../src/features/routes/guidance/updateRouteProgress';
@@ -32,7 +32,7 @@ interface GuidedSample {
 }
 
 function listPathPoints(index: RouteIndex): PathPoint[] {
-  return index.route.lines.flat().map(({ lat, lon, altM }) => ({ lat, lon, altM: altM ?? 0 }));
+  return index.route.vertices.map(({ lat, lon, altM }) => ({ lat, lon, altM: altM ?? 0 }));
 }
 
 function simulateGuidedWalk(
@@ -43,7 +43,7 @@ function simulateGuidedWalk(
 ): GuidedSample[] {
   const sensors = new SensorModel({ seed, noise: drawRealisticNoise(seed), hasBarometer: false });
   const samples: GuidedSample[] = [];
-  let progress = INITIAL_ROUTE_PROGRESS;
+  let progress = createRouteProgress();
   for (const truth of generateTruth({ start, legs })) {
     const fix = sensors.sampleSensors(truth).find((event) => event.type === 'location');
     if (!fix?.hAccM) continue;

@@ -26,7 +26,7 @@ export const NavigationCard = observer(function NavigationCard(): ReactElement |
     return (
       <Card
         href={`/waypoints/${waypoint.id}`}
-        icon="flag"
+        icon="location"
         color="info"
         name={waypoint.name}
         status={describeFixProblem(services) ?? 'Waypoint'}

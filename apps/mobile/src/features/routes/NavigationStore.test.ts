@@ -54,6 +54,18 @@ describe('following', () => {
     });
   });
 
+  it.each([
+    ['turns back', 200, 200],
+    ['covers the whole route', 10, 590],
+  ])('%s when an out-and-back route is reversed after %s m', async (_, northM, expectedM) => {
+    const phone = await startFollowing({ segments: OUT_AND_BACK });
+    phone.simulateLegs(walkThrough([0, northM]));
+
+    phone.services.navigation.reverseDirection();
+
+    expect(phone.services.navigation.guidance.remainingDistanceM).toBeCloseTo(expectedM, -1);
+  });
+
   it("predicts a slow hiker's arrival within 15 %", async () => {
     const phone = await startFollowing({ segments: [createRoutePoints([0, 0], [0, 2500, 250])] });
     const speedMps = 0.5;
@@ -153,6 +165,15 @@ describe('backtrack', () => {
 
     expect(navigation.guidance.remainingDistanceM).toBeCloseTo(540, -2);
     expect(computeDistanceM(navigation.routePoints.at(-1), DEFAULT_START)).toBeLessThan(10);
+  });
+
+  it('skips the part that the hiker has already walked back', async () => {
+    const phone = await startTestPhone();
+    phone.simulateLegs(walkThrough([0, 500], [0, 300]));
+
+    phone.services.navigation.startBacktrack();
+
+    expect(phone.services.navigation.guidance.remainingDistanceM).toBeCloseTo(300, -1);
   });
 
   it('ends at the car, not at the start of an earlier walk', async () => {

@@ -14,7 +14,7 @@ import { getCurrentFix } from './getCurrentFix';
 import { computeGuidance, type Guidance } from './guidance/computeGuidance';
 import { estimateWalkingTimeMs } from './guidance/estimateWalkingTimeMs';
 import {
-  INITIAL_ROUTE_PROGRESS,
+  createRouteProgress,
   type RouteProgress,
   updateRouteProgress,
 } from './guidance/updateRouteProgress';
@@ -22,6 +22,8 @@ import type { RouteStore } from './RouteStore';
 
 /** From farther away, the hiker probably drives to the route, at a time that is unknown. */
 const MAX_APPROACH_WALK_M = 2000;
+/** Reversing a loop before this much progress means walking it the other way, not turning back. */
+const MIN_TURNAROUND_PROGRESS_M = 100;
 
 interface NavigationDependencies extends Pick<
   CoreServices,
@@ -38,7 +40,7 @@ interface Session extends FollowedRoute {
 /** Follows one route. It matches every fix, also in the background, and resumes after a restart. */
 export class NavigationStore {
   session: Session | null = null;
-  progress: RouteProgress = INITIAL_ROUTE_PROGRESS;
+  progress: RouteProgress = createRouteProgress();
 
   constructor(private readonly dependencies: NavigationDependencies) {
     makeObservable<this, 'currentWalkTotals' | 'processFix'>(this, {
@@ -112,17 +114,21 @@ export class NavigationStore {
     };
   }
 
-  /** Replaces the followed route and the target waypoint. */
-  followRoute(route: FollowedRoute): void {
+  /**
+   * Replaces the followed route and the target waypoint. Where the route passes the hiker more than
+   * once, it is joined closest to `expectedFraction` of its length.
+   */
+  followRoute(route: FollowedRoute, expectedFraction: number = 0): void {
     const { storage, waypoints } = this.dependencies;
     const measuredRoute = measureRoute(route.segments, route.isReversed);
     if (measuredRoute.totals.distanceM === 0) {
       throw new UserFacingError('There is no track to follow yet.');
     }
-    storage.navigation.saveFollowedRoute(route, JSON.stringify(INITIAL_ROUTE_PROGRESS));
+    const progress = createRouteProgress(expectedFraction * measuredRoute.totals.distanceM);
+    storage.navigation.saveFollowedRoute(route, JSON.stringify(progress));
     waypoints.reloadWaypoints();
     this.session = { ...route, index: new RouteIndex(measuredRoute) };
-    this.progress = INITIAL_ROUTE_PROGRESS;
+    this.progress = progress;
     this.processFix(getCurrentFix(this.dependencies));
   }
 
@@ -131,11 +137,16 @@ export class NavigationStore {
     // The last saved point can be up to 50 m behind the hiker.
     const fix = getCurrentFix(this.dependencies);
     const segments = [...walkSegments, fix ? [{ lat: fix.lat, lon: fix.lon, altM: null }] : []];
-    this.followRoute({ routeId: null, name: 'Backtrack', isReversed: true, segments });
+    // Joining at the last pass skips a detour that has led back to the same place.
+    this.followRoute({ routeId: null, name: 'Backtrack', isReversed: true, segments }, 1);
   }
 
   reverseDirection(): void {
-    if (this.session) this.followRoute({ ...this.session, isReversed: !this.session.isReversed });
+    if (!this.session) return;
+    const { progressM } = this.progress;
+    const mirroredFraction = 1 - progressM / this.session.index.route.totals.distanceM;
+    const route = { ...this.session, isReversed: !this.session.isReversed };
+    this.followRoute(route, progressM < MIN_TURNAROUND_PROGRESS_M ? 0 : mirroredFraction);
   }
 
   stopFollowing(): void {
@@ -151,7 +162,7 @@ export class NavigationStore {
     };
     this.progress = stored
       ? (JSON.parse(stored.serializedState) as RouteProgress)
-      : INITIAL_ROUTE_PROGRESS;
+      : createRouteProgress();
   }
 
   private get currentWalkTotals(): Totals {

@@ -26,7 +26,7 @@ export const WaypointScreen = observer(function WaypointScreen(): ReactElement {
   if (!waypoint) {
     return (
       <Screen title="Waypoint">
-        <EmptyState icon="flag-outline" title="This waypoint was deleted." />
+        <EmptyState icon="location-outline" title="This waypoint was deleted." />
       </Screen>
     );
   }

@@ -46,7 +46,7 @@ export const WaypointsScreen = observer(function WaypointsScreen(): ReactElement
         maintainVisibleContentPosition={{ disabled: true }}
         ListEmptyComponent={
           <EmptyState
-            icon="flag-outline"
+            icon="location-outline"
             title="No waypoints yet"
             message="Mark the car, your camp or a water source to find it again. To mark another place, touch and hold the Map."
           />
@@ -67,7 +67,7 @@ const WaypointRow = observer(function WaypointRow({
   const isTarget = waypoint.id === services.waypoints.targetId;
   return (
     <ListRow
-      icon={isTarget ? 'navigate' : 'flag-outline'}
+      icon={isTarget ? 'navigate' : 'location-outline'}
       color={isTarget ? 'info' : undefined}
       title={waypoint.name}
       subtitle={details.join(' · ') || undefined}
@@ -90,7 +90,7 @@ const MarkPositionButton = observer(function MarkPositionButton(): ReactElement 
       )}
       <Button
         label="Mark my position"
-        icon="flag"
+        icon="location"
         variant="primary"
         isDisabled={!fix}
         onPress={() => setMarked(fix && { position: fix, altM: services.tracking.snapshot.altM })}

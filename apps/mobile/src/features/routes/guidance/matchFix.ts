@@ -6,7 +6,7 @@ const ROUTE_ACCURACY_M = 25;
 const MAX_OFFSET_WEIGHT_M = 50;
 /**
  * A mismatch costs its length up to about this scale, and grows logarithmically beyond it. So a
- * shortcut is accepted at once, and turning back moves to the return leg after about 150 m.
+ * shortcut is accepted at once, and turning back moves to the return leg after 100 to 250 m.
  */
 const MISMATCH_SCALE_M = 40;
 const MAX_HYPOTHESIS_COUNT = 16;
@@ -16,9 +16,6 @@ export interface Hypothesis {
   progressM: number;
   cost: number;
 }
-
-/** Of several passes at the first fix, this favors the earliest: a loop's start over its end. */
-export const INITIAL_HYPOTHESES: readonly Hypothesis[] = [{ progressM: 0, cost: 0 }];
 
 /**
  * Performs one step of Viterbi map matching. The nearest point of a route is ambiguous wherever the

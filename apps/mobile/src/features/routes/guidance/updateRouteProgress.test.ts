@@ -5,7 +5,7 @@ import { createRoutePoints } from '../../../../test/createRoutePoints';
 import { measureRoute } from '../geometry/measureRoute';
 import { RouteIndex } from '../geometry/RouteIndex';
 import { computeGuidance } from './computeGuidance';
-import { INITIAL_ROUTE_PROGRESS, updateRouteProgress } from './updateRouteProgress';
+import { createRouteProgress, updateRouteProgress } from './updateRouteProgress';
 
 const GPS_NOISE = { horizontalSigmaM: 5, horizontalCorrelationS: 30, reportedHAccM: 8 };
 const START = [0, 0];
@@ -19,7 +19,7 @@ const walkThrough = (...offsets) => ({ type: 'path', points: createRoutePoints(.
 function followRoute(routeOffsets, legs, startOffset = START) {
   const index = new RouteIndex(measureRoute([createRoutePoints(...routeOffsets)]));
   const scenario = { start: createRoutePoints(startOffset)[0], legs };
-  let progress = INITIAL_ROUTE_PROGRESS;
+  let progress = createRouteProgress();
   return [...generateEvents(scenario, { seed: 1, noise: GPS_NOISE })]
     .filter((event) => event.type === 'location')
     .map((fix) => {

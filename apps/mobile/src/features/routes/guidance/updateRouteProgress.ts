@@ -1,7 +1,7 @@
 import { computeDistanceM, type Fix, type Position } from '@hiking/tracker';
 
 import type { RouteIndex, RouteProjection } from '../geometry/RouteIndex';
-import { type Hypothesis, INITIAL_HYPOTHESES, matchFix } from './matchFix';
+import { type Hypothesis, matchFix } from './matchFix';
 import {
   INITIAL_ROUTE_STATUS,
   isClearlyOffRoute,
@@ -9,8 +9,6 @@ import {
   updateRouteStatus,
 } from './updateRouteStatus';
 
-/** Less accurate fixes come from cell towers and Wi-Fi. */
-const MAX_H_ACC_M = 100;
 /** Added to the fix's accuracy. It must exceed the off-route distance. */
 const SEARCH_RADIUS_M = 80;
 /** Over a shorter step, GPS noise hides the direction of travel. */
@@ -28,19 +26,24 @@ export interface RouteProgress {
   step: { position: Position | null; hypotheses: readonly Hypothesis[] };
 }
 
-export const INITIAL_ROUTE_PROGRESS: RouteProgress = {
-  progressM: 0,
-  nearest: null,
-  status: INITIAL_ROUTE_STATUS,
-  step: { position: null, hypotheses: INITIAL_HYPOTHESES },
-};
+/**
+ * Of several passes at the first fix, the one closest to `expectedProgressM` is chosen. With the
+ * default, that is a loop's start and not its end.
+ */
+export function createRouteProgress(expectedProgressM: number = 0): RouteProgress {
+  return {
+    progressM: 0,
+    nearest: null,
+    status: INITIAL_ROUTE_STATUS,
+    step: { position: null, hypotheses: [{ progressM: expectedProgressM, cost: 0 }] },
+  };
+}
 
 export function updateRouteProgress(
   index: RouteIndex,
   progress: RouteProgress,
   fix: Pick<Fix, 't' | 'lat' | 'lon' | 'hAccM'>,
 ): RouteProgress {
-  if (fix.hAccM > MAX_H_ACC_M) return progress;
   const passes = index.findPasses(fix, SEARCH_RADIUS_M + fix.hAccM);
   const nearest = passes[0] ?? index.findNearestProjection(fix);
   const status = updateRouteStatus(progress.status, nearest.offsetM, fix);

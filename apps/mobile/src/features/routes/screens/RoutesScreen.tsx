@@ -75,7 +75,7 @@ const NavigationShortcuts = observer(function NavigationShortcuts(): ReactElemen
           onPress={() => startFollowing(() => navigation.startBacktrack())}
         />
         <ListRow
-          icon="flag-outline"
+          icon="location-outline"
           title="Waypoints"
           value={settings.formatter.formatNumber(waypoints.waypoints.length)}
           onPress={() => router.push('/waypoints')}
