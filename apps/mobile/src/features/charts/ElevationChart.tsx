@@ -12,9 +12,6 @@ import { computeProfileBounds } from './geometry/computeProfileBounds';
 import type { ProfileSample } from './geometry/ProfileSample';
 import { ProfileCanvas } from './ProfileCanvas';
 
-/** Leaves room for the first label, which is shifted right to stay inside the chart. */
-const MIN_TICK_SPACING_PX = AXIS_LABEL_WIDTH * 1.3;
-
 interface ElevationChartProps {
   samples: readonly ProfileSample[];
   /** Returns ticks at least `minStep` apart. A new function or `samples` rebuilds the paths. */
@@ -46,7 +43,7 @@ export const ElevationChart = observer(function ElevationChart({
       { ...bounds, minAltM: Math.min(...altitudesM), maxAltM: Math.max(...altitudesM) },
       size,
     );
-    const xTicks = createXTicks(scale.unprojectX(MIN_TICK_SPACING_PX) - scale.unprojectX(0));
+    const xTicks = createXTicks(scale.unprojectX(AXIS_LABEL_WIDTH) - scale.unprojectX(0));
     return { scale, altitudeTicks, xTicks };
   }, [bounds, createXTicks, formatter, size]);
 

@@ -5,6 +5,9 @@ import { createFullRange, type PointRange } from '../charts/PointRange';
 
 export const HIDDEN_RADIUS_M = 200;
 
+/** Distances are computed on a sphere, which overstates them by up to 0.7 %. */
+const SPHERICAL_RADIUS_M = HIDDEN_RADIUS_M * 1.01;
+
 export interface ExportSelection {
   /** Defaults to the whole footprint. */
   range?: PointRange;
@@ -15,7 +18,7 @@ export interface ExportSelection {
 /** Starts a new segment after omitted points, so that no line crosses the hidden area. */
 function omitPointsNear(ends: readonly TrackPoint[], points: readonly TrackPoint[]): TrackPoint[] {
   const visiblePoints = points.filter((point) =>
-    ends.every((end) => estimateDistanceM(end, point) > HIDDEN_RADIUS_M),
+    ends.every((end) => estimateDistanceM(end, point) > SPHERICAL_RADIUS_M),
   );
   let segmentIndex = -1;
   return visiblePoints.map((point, index) => {

@@ -12,7 +12,7 @@ import { TripSelectionStore } from './trip/TripSelectionStore';
 const PAGE_SIZE = 40;
 
 /** A day below both values is short. */
-export const LONG_DAY_MINIMUM = { distanceM: 3000, ascentM: 150 };
+export const LONG_DAY_MINIMUM = { distanceM: 5000, ascentM: 150 };
 
 type HistoryDependencies = Pick<
   CoreServices,

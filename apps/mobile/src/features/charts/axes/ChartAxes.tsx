@@ -40,6 +40,11 @@ export const ChartAxes = memo(function ChartAxes({
 }: ChartAxesProps): ReactElement {
   const backgroundColor = useTheme().colors.border;
   const { width, height } = scale.size;
+  // A label at the left edge is shifted right to stay inside the chart, where it can reach the next.
+  const visibleXTicks = xTicks.filter((_, index) => {
+    const nextTick = xTicks[index + 1];
+    return !nextTick || scale.projectX(nextTick.value) >= AXIS_LABEL_WIDTH * 1.4;
+  });
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
       {altitudeTicks.map(({ value, label }) => (
@@ -48,7 +53,7 @@ export const ChartAxes = memo(function ChartAxes({
           <AxisLabel text={label} style={{ left: width, top: -8, textAlign: 'right' }} />
         </View>
       ))}
-      {xTicks.map(({ value, label }) => {
+      {visibleXTicks.map(({ value, label }) => {
         const left = scale.projectX(value);
         const isAtLeftEdge = left < AXIS_LABEL_WIDTH / 4;
         const labelStyle: TextStyle = {

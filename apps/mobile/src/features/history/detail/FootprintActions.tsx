@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
 import type { Footprint } from '../../../storage/Footprint';
@@ -11,6 +12,11 @@ export function FootprintActions({ footprint }: { footprint: Footprint }): React
   return (
     <>
       <Section>
+        <ListRow
+          title="Follow this footprint"
+          icon="navigate-outline"
+          onPress={() => router.push(`/routes/footprint/${footprint.id}`)}
+        />
         <ListRow
           title="Delete"
           icon="trash-outline"

@@ -10,7 +10,6 @@ import { Icon } from '../../../ui/Icon';
 import { Text } from '../../../ui/Text';
 import { SPACING } from '../../../ui/theme';
 import { useTheme } from '../../../ui/ThemeContext';
-import { Touchable } from '../../../ui/Touchable';
 import { useExportFootprints } from '../../export/useExportFootprints';
 import { formatTimeRange } from '../formatTimeRange';
 import { describeStats, listSummaryStats } from '../listSummaryStats';
@@ -56,53 +55,48 @@ export const FootprintRow = observer(function FootprintRow({
   const actions = trip.isActive ? [] : [exportAction, deleteAction];
 
   return (
-    <SwipeableRow itemId={id} actions={actions}>
-      <Touchable
-        role={trip.isActive ? 'checkbox' : 'button'}
-        aria-checked={trip.isActive ? isSelected : undefined}
-        label={[spokenDate, title, describeStats(stats), pointCount].join(', ')}
-        accessibilityActions={actions.map(({ label }) => ({ name: label, label }))}
-        onAccessibilityAction={({ nativeEvent }) =>
-          actions.find(({ label }) => label === nativeEvent.actionName)?.onPress()
-        }
-        onPress={() => (trip.isActive ? trip.toggleFootprint(id) : router.push(`/footprint/${id}`))}
-        style={[styles.row, { borderColor: colors.border }]}
-      >
-        {trip.isActive && (
+    <SwipeableRow
+      itemId={id}
+      actions={actions}
+      role={trip.isActive ? 'checkbox' : 'button'}
+      aria-checked={trip.isActive ? isSelected : undefined}
+      label={[spokenDate, title, describeStats(stats), pointCount].join(', ')}
+      onPress={() => (trip.isActive ? trip.toggleFootprint(id) : router.push(`/footprint/${id}`))}
+      style={[styles.row, { borderColor: colors.border }]}
+    >
+      <View style={styles.date}>
+        {trip.isActive ? (
           <Icon
             name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
             color={isSelected ? 'accent' : 'secondaryText'}
           />
-        )}
-        <View style={styles.date}>
+        ) : (
           <Text variant="caption" color={isToday ? 'accent' : 'secondaryText'}>
             {isToday ? 'Today' : formatDate(date, locale, { weekday: 'short' })}
           </Text>
-          <Text variant="figure">
-            {formatDate(date, locale, { calendar: 'gregory', day: 'numeric' })}
+        )}
+        <Text variant="figure">{settings.formatter.formatNumber(Number(date.slice(-2)))}</Text>
+      </View>
+      <View style={styles.details}>
+        <View style={styles.titleLine}>
+          <Text
+            variant={name === null ? 'callout' : 'headline'}
+            numberOfLines={2}
+            style={styles.title}
+          >
+            {title}
+          </Text>
+          <Text variant="headline" color="accent">
+            {distance.value}
           </Text>
         </View>
-        <View style={styles.details}>
-          <View style={styles.titleLine}>
-            <Text
-              variant={name === null ? 'callout' : 'headline'}
-              numberOfLines={2}
-              style={styles.title}
-            >
-              {title}
-            </Text>
-            <Text variant="headline" color="accent">
-              {distance.value}
-            </Text>
-          </View>
-          <StatLine stats={otherStats} />
-          {isToday && (
-            <Text variant="caption" color="secondaryText">
-              {pointCount}
-            </Text>
-          )}
-        </View>
-      </Touchable>
+        <StatLine stats={otherStats} />
+        {isToday && (
+          <Text variant="caption" color="secondaryText">
+            {pointCount}
+          </Text>
+        )}
+      </View>
     </SwipeableRow>
   );
 });
@@ -116,7 +110,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
     borderTopWidth: StyleSheet.hairlineWidth,
   },
-  date: { minWidth: 36, alignItems: 'center' },
+  date: { minWidth: 38, alignItems: 'center' },
   details: { flex: 1, gap: SPACING.xs },
   titleLine: {
     flexDirection: 'row',

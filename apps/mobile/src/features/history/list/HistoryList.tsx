@@ -19,8 +19,10 @@ import { FootprintRow } from './FootprintRow';
 const ListHeader = observer(function ListHeader(): ReactElement | null {
   const { history, settings } = useServices();
   if (history.searchText !== null) return null;
-  const distance = settings.formatter.formatDistance(LONG_DAY_MINIMUM.distanceM);
-  const ascent = settings.formatter.formatAltitude(LONG_DAY_MINIMUM.ascentM);
+  const { formatter } = settings;
+  const { lengthM, symbol } = formatter.longUnit;
+  const distance = `${formatter.formatNumber(LONG_DAY_MINIMUM.distanceM / lengthM)} ${symbol}`;
+  const ascent = formatter.formatAltitude(LONG_DAY_MINIMUM.ascentM);
   return (
     <View style={styles.header}>
       {settings.values.hidesShortDays && (

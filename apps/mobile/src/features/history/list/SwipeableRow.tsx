@@ -1,4 +1,5 @@
-import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useRecyclingState } from '@shopify/flash-list';
+import { useEffect, useRef, type ComponentProps, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -15,19 +16,23 @@ export interface RowAction {
   onPress: () => void;
 }
 
-interface SwipeableRowProps {
+interface SwipeableRowProps extends ComponentProps<typeof Touchable> {
   /** The list reuses a row for other items. The row closes when this changes. */
   itemId: string;
   actions: readonly RowAction[];
-  children: ReactNode;
 }
 
-/** Reveals `actions` on a swipe to the left. */
-export function SwipeableRow({ itemId, actions, children }: SwipeableRowProps): ReactElement {
+/** A pressable row that offers `actions` on a swipe to the left, and to a screen reader. */
+export function SwipeableRow({
+  itemId,
+  actions,
+  onPress,
+  ...touchableProps
+}: SwipeableRowProps): ReactElement {
   const { colors } = useTheme();
   const swipeable = useRef<SwipeableMethods>(null);
-  const [openItemId, setOpenItemId] = useState<string | null>(null);
   const isEnabled = actions.length > 0;
+  const [isOpen, setOpen] = useRecyclingState(false, [itemId, isEnabled]);
   useEffect(() => swipeable.current?.reset(), [itemId, isEnabled]);
 
   function runRowAction(action: RowAction): void {
@@ -37,7 +42,7 @@ export function SwipeableRow({ itemId, actions, children }: SwipeableRowProps): 
 
   function renderActions(): ReactElement {
     return (
-      <View aria-hidden={openItemId !== itemId} style={styles.actions}>
+      <View aria-hidden={!isOpen} style={styles.actions}>
         {actions.map((action) => (
           <Touchable
             key={action.label}
@@ -62,11 +67,19 @@ export function SwipeableRow({ itemId, actions, children }: SwipeableRowProps): 
       overshootRight={false}
       rightThreshold={40}
       renderRightActions={renderActions}
-      onSwipeableWillOpen={() => setOpenItemId(itemId)}
-      onSwipeableWillClose={() => setOpenItemId(null)}
+      onSwipeableOpenStartDrag={() => setOpen(true)}
+      onSwipeableWillOpen={() => setOpen(true)}
+      onSwipeableWillClose={() => setOpen(false)}
       childrenContainerStyle={{ backgroundColor: colors.background }}
     >
-      {children}
+      <Touchable
+        {...touchableProps}
+        accessibilityActions={actions.map(({ label }) => ({ name: label, label }))}
+        onAccessibilityAction={({ nativeEvent }) =>
+          actions.find(({ label }) => label === nativeEvent.actionName)?.onPress()
+        }
+        onPress={isOpen ? undefined : onPress}
+      />
     </Swipeable>
   );
 }
