@@ -109,6 +109,8 @@ export class GpxContentBuilder {
       case 'document':
         if (name === 'gpx') return { kind: name };
         throw new GpxReadError('notGpx', `root element must be <gpx>, got <${name}>`);
+      default:
+        break;
     }
     return IGNORED_ELEMENT;
   }
