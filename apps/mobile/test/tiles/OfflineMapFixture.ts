@@ -6,7 +6,7 @@ import { createFakePlatform, type FakePlatform } from '../../dev/fakes/createFak
 import { createFakeTileServices } from '../../dev/fakes/createFakeTileServices';
 import { MemoryFileSystem } from '../../dev/fakes/MemoryFileSystem';
 import { openMemoryDatabase } from '../../dev/node/openMemoryDatabase';
-import { loadWebpCodec, type WebpCodec } from '../../dev/tiles/loadWebpCodec';
+import { loadWebpCodec, type WebpCodec } from '../../dev/tiles/WebpCodec';
 import { TileServer, type TileSource } from '../../dev/tiles/TileServer';
 import { OfflineMapStore } from '../../src/features/offline-maps/OfflineMapStore';
 import type { SqlDatabase } from '../../src/platform/database/SqlDatabase';

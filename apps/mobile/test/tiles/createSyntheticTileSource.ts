@@ -1,6 +1,6 @@
 import { PbfWriter } from 'pbf';
 
-import type { WebpCodec } from '../../dev/tiles/loadWebpCodec';
+import type { WebpCodec } from '../../dev/tiles/WebpCodec';
 import type { TileSource } from '../../dev/tiles/TileServer';
 import { createTerrainImage } from './createTerrainImage';
 

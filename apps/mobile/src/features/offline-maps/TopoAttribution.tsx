@@ -51,7 +51,7 @@ export function TopoAttribution(): ReactElement {
               />
             ))}
           </Section>
-          <Button label="Done" variant="secondary" onPress={() => setIsOpen(false)} />
+          <Button label="Done" onPress={() => setIsOpen(false)} />
         </Dialog>
       )}
     </>

@@ -1,4 +1,5 @@
 import type { GeoBounds } from '../../platform/maps/GeoBounds';
+import { RADIANS_PER_DEGREE } from '../../platform/maps/mercator';
 
 const METERS_PER_DEGREE = 111_195;
 
@@ -43,5 +44,5 @@ function getEastwardDeg(fromLon: number, toLon: number): number {
 }
 
 function getMetersPerLongitudeDegree({ south, north }: GeoBounds): number {
-  return METERS_PER_DEGREE * Math.cos((((south + north) / 2) * Math.PI) / 180);
+  return METERS_PER_DEGREE * Math.cos(((south + north) / 2) * RADIANS_PER_DEGREE);
 }

@@ -37,34 +37,32 @@ const ParametersSchema = v.pipe(
 );
 
 /** Shows the estimate for the area that `getDownloadMapHref` names, and starts its download. */
-export const DownloadMapScreen = observer(function DownloadMapScreen(): ReactElement {
-  const { offlineMaps } = useServices();
+export function DownloadMapScreen(): ReactElement {
   const parameters = v.safeParse(ParametersSchema, useLocalSearchParams());
   if (!parameters.success) return <Redirect href="/offline-maps" />;
-  const bounds = padBounds(parameters.output, MARGIN_M);
   return (
     <DownloadForm
-      bounds={bounds}
-      estimate={offlineMaps.estimateDownload(bounds)}
-      initialName={parameters.output.name ?? `Map ${offlineMaps.regions.length + 1}`}
+      bounds={padBounds(parameters.output, MARGIN_M)}
+      suggestedName={parameters.output.name}
     />
   );
-});
+}
 
 interface DownloadFormProps {
   bounds: GeoBounds;
-  estimate: DownloadEstimate;
-  initialName: string;
+  suggestedName?: string;
 }
 
 const DownloadForm = observer(function DownloadForm({
   bounds,
-  estimate,
-  initialName,
+  suggestedName,
 }: DownloadFormProps): ReactElement {
-  const { offlineMaps, settings } = useServices();
+  const { offlineMaps, platform, settings } = useServices();
   const runAction = useRunAction();
-  const [name, setName] = useState(initialName);
+  const [name, setName] = useState(suggestedName ?? `Map ${offlineMaps.regions.length + 1}`);
+  // Free space is not observable. This renews the estimate when the user returns from freeing some.
+  void platform.deviceState.isForeground;
+  const estimate = offlineMaps.estimateDownload(bounds);
   const size =
     estimate.result === 'tooLarge' ? NO_VALUE : formatSize(estimate.sizeBytes, settings.formatter);
 
@@ -78,6 +76,7 @@ const DownloadForm = observer(function DownloadForm({
       footer={
         <Button
           label="Download"
+          variant="primary"
           icon="cloud-download"
           isDisabled={estimate.result !== 'allowed' || !offlineMaps.hasTileServer}
           onPress={() => runAction(startDownload, 'The download could not be started.')}

@@ -46,13 +46,17 @@ export const DownloadStatus = observer(function DownloadStatus({
       <ButtonRow>
         <Button
           label="Cancel"
-          variant="secondary"
+
           onPress={() =>
             runAction(() => offlineMaps.deleteRegion(region), 'The download could not be removed.')
           }
         />
         {download.state === 'failed' && download.canRetry && (
-          <Button label="Try again" onPress={() => offlineMaps.queue.retryDownload(region.id)} />
+          <Button
+            label="Try again"
+            variant="primary"
+            onPress={() => offlineMaps.queue.retryDownload(region.id)}
+          />
         )}
       </ButtonRow>
     </View>

@@ -20,7 +20,14 @@ export const OfflineMapsScreen = observer(function OfflineMapsScreen(): ReactEle
   return (
     <Screen
       title="Offline maps"
-      footer={<Button label="Choose an area" icon="map" onPress={() => router.dismissTo('/map')} />}
+      footer={
+        <Button
+          label="Choose an area"
+          variant="primary"
+          icon="map"
+          onPress={() => router.dismissTo('/map')}
+        />
+      }
     >
       {regions.length === 0 ? (
         <EmptyState

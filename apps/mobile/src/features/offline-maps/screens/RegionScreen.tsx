@@ -58,7 +58,7 @@ function RegionActions({ region }: { region: MapRegion }): ReactElement {
   return (
     <>
       <ButtonRow>
-        <Button label="Rename" variant="secondary" onPress={() => setDialog('rename')} />
+        <Button label="Rename" onPress={() => setDialog('rename')} />
         <Button label="Delete" variant="danger" onPress={() => setDialog('delete')} />
       </ButtonRow>
       {dialog === 'rename' && (

@@ -67,7 +67,7 @@ export function createInfrastructureLayers(palette: TopoPalette): LayerSpecifica
       'line-dasharray': [0.3, 5],
     }),
     createWayLayer('forest-road', matchProperty('class', ['track']), {
-      'line-color': palette.track,
+      'line-color': palette.forestRoad,
       'line-width': interpolateByZoom([12, 0.7], [14, 1.3], [17, 3]),
       'line-dasharray': [6, 1.5],
     }),
@@ -78,8 +78,8 @@ export function createInfrastructureLayers(palette: TopoPalette): LayerSpecifica
     }),
     createWayLayer('trail', isTrail, {
       'line-color': palette.trail,
-      'line-width': interpolateByZoom([12, 1.1], [14, 1.8], [17, 3]),
-      'line-dasharray': [3, 1.5],
+      'line-width': interpolateByZoom([12, 1.1], [14, 1.6], [17, 3]),
+      'line-dasharray': [5, 1.3],
     }),
   ];
 }

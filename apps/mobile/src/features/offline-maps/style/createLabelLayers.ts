@@ -25,23 +25,21 @@ const ELEVATION_UNITS = {
   imperial: { property: 'ele_ft', suffix: ' ft' },
 };
 
-/** OpenMapTiles classes a hut that serves food as a restaurant, so only its name identifies it. */
-const HUT_NAME_PARTS = [
-  'hütte',
-  'alm',
-  'haus',
-  'rifugio',
-  'malga',
-  'refuge',
-  'refugio',
-  'cabane',
-  'koča',
-];
-
+/**
+ * OpenMapTiles classes a hut that serves food as a restaurant. `rank` counts the more important
+ * places nearby, so a low rank separates it from the restaurants of a town.
+ */
 const IS_HUT: ExpressionSpecification = [
   'any',
   matchProperty('subclass', ['alpine_hut', 'wilderness_hut']),
-  ['all', matchProperty('class', ['restaurant']), ['<=', ['get', 'rank'], 6]],
+  ['all', matchProperty('class', ['restaurant']), ['<=', ['get', 'rank'], 3]],
+];
+
+/** Holds back the fountains and bus shelters of a town until there is room for them. */
+const IS_UNCROWDED: ExpressionSpecification = [
+  'any',
+  ['<=', ['get', 'rank'], 10],
+  ['>=', ['zoom'], 15],
 ];
 
 /** Places a glyph on the feature's position, with `text` below it. */
@@ -127,7 +125,7 @@ function listLabels(units: Units): Label[] {
     {
       id: 'drinking-water',
       'source-layer': 'poi',
-      filter: matchProperty('class', ['drinking_water']),
+      filter: ['all', matchProperty('class', ['drinking_water']), IS_UNCROWDED],
       color: 'waterText',
       layout: { ...createIconLayout('●', 'Water'), 'text-size': 10 },
     },
@@ -141,7 +139,7 @@ function listLabels(units: Units): Label[] {
     {
       id: 'shelter',
       'source-layer': 'poi',
-      filter: matchProperty('class', ['shelter', 'campsite']),
+      filter: ['all', matchProperty('class', ['shelter', 'campsite']), IS_UNCROWDED],
       color: 'hutText',
       layout: createIconLayout(['match', ['get', 'class'], 'campsite', '△', '⌂'], NAME),
     },

@@ -68,7 +68,6 @@ export function createTerrainLayers(palette: TopoPalette, units: Units): LayerSp
         'line-width': 1.1,
       },
     },
-    createFillLayer('water', 'water', ['!=', ['get', 'class'], 'swimming_pool'], palette),
     {
       id: 'waterway',
       type: 'line',
@@ -80,6 +79,7 @@ export function createTerrainLayers(palette: TopoPalette, units: Units): LayerSp
         'line-width': interpolateByZoom([10, 0.8], [16, 2]),
       },
     },
+    createFillLayer('water', 'water', ['!=', ['get', 'class'], 'swimming_pool'], palette),
     { ...cliff, id: 'cliff', paint: { 'line-color': palette.cliff, 'line-width': 0.8 } },
     {
       ...cliff,

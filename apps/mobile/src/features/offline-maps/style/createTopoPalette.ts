@@ -1,4 +1,4 @@
-import type { Theme } from '../../../ui/theme';
+import { applyOpacity, type Theme } from '../../../ui/theme';
 
 export type TopoPalette = Record<
   | 'land'
@@ -18,7 +18,7 @@ export type TopoPalette = Record<
   | 'cliff'
   | 'building'
   | 'road'
-  | 'track'
+  | 'forestRoad'
   | 'trail'
   | 'text'
   | 'secondaryText'
@@ -29,33 +29,38 @@ export type TopoPalette = Record<
 
 /** Every map color is a blend of theme tokens, so the Night map is as red-only as its theme. */
 export function createTopoPalette({ colors, isDark }: Theme): TopoPalette {
-  const land = mixColors(
-    colors.background,
-    isDark ? colors.text : colors.accent,
-    isDark ? 0.09 : 0.03,
-  );
+  // The tokens of the Sun theme are dark for legible text, and would give gray tints.
+  const orange = maximizeBrightness(colors.accent);
+  const blue = maximizeBrightness(colors.info);
+  const green = mixColors(maximizeBrightness(colors.positive), orange, isDark ? 0.1 : 0.35);
+  const brown = mixColors(colors.accent, colors.secondaryText, isDark ? 0.65 : 0.1);
+  const land = mixColors(colors.background, isDark ? colors.text : orange, isDark ? 0.12 : 0.02);
   const tintLand = (color: string, ratio: number): string => mixColors(land, color, ratio);
-  const contourHue = mixColors(colors.accent, colors.secondaryText, isDark ? 0.65 : 0.15);
+  const forestRatio = isDark ? 0.14 : 0.36;
   return {
     land,
-    settlement: tintLand(colors.text, 0.05),
-    grass: tintLand(colors.positive, 0.06),
-    scrub: tintLand(colors.positive, isDark ? 0.1 : 0.14),
-    forest: tintLand(colors.positive, isDark ? 0.14 : 0.22),
-    rock: tintLand(colors.text, 0.13),
-    scree: tintLand(contourHue, 0.13),
-    ice: tintLand(colors.info, 0.16),
-    water: tintLand(colors.info, 0.35),
-    waterLine: tintLand(colors.info, 0.55),
-    shadow: isDark ? colors.background : colors.secondaryText,
-    highlight: isDark ? colors.secondaryText : colors.background,
-    contour: tintLand(contourHue, 0.75),
-    contourText: contourHue,
-    cliff: tintLand(colors.text, 0.55),
-    building: tintLand(colors.text, 0.2),
-    road: tintLand(colors.text, 0.27),
-    track: tintLand(colors.text, 0.6),
-    trail: colors.danger,
+    settlement: tintLand(colors.text, 0.04),
+    grass: tintLand(green, 0.3 * forestRatio),
+    scrub: tintLand(green, 0.65 * forestRatio),
+    forest: tintLand(green, forestRatio),
+    rock: tintLand(colors.text, 0.12),
+    scree: tintLand(brown, 0.12),
+    ice: tintLand(blue, 0.16),
+    water: tintLand(blue, 0.35),
+    waterLine: tintLand(blue, 0.6),
+    shadow: isDark
+      ? applyOpacity(colors.background, 0.72)
+      : applyOpacity(mixColors(colors.secondaryText, colors.info, 0.2), 0.48),
+    highlight: isDark ? applyOpacity(colors.text, 0.22) : applyOpacity(colors.background, 0.5),
+    contour: tintLand(brown, 0.8),
+    contourText: brown,
+    cliff: tintLand(colors.text, 0.65),
+    building: tintLand(colors.text, 0.18),
+    road: tintLand(colors.text, 0.3),
+    forestRoad: tintLand(colors.text, 0.6),
+    trail: isDark
+      ? tintLand(colors.danger, 0.85)
+      : mixColors(colors.danger, maximizeBrightness(colors.danger), 0.5),
     text: colors.text,
     secondaryText: colors.secondaryText,
     waterText: colors.info,
@@ -63,12 +68,23 @@ export function createTopoPalette({ colors, isDark }: Theme): TopoPalette {
   };
 }
 
-/** Colors are #RRGGBB. A `ratio` of 0 gives `from`, and 1 gives `to`. */
+/** A `ratio` of 0 gives `from`, and 1 gives `to`. */
 function mixColors(from: string, to: string, ratio: number): string {
-  const channels = [1, 3, 5].map((offset) => {
-    const readChannel = (color: string): number => parseInt(color.slice(offset, offset + 2), 16);
-    const value = Math.round(readChannel(from) * (1 - ratio) + readChannel(to) * ratio);
-    return value.toString(16).padStart(2, '0');
-  });
-  return `#${channels.join('')}`;
+  const toChannels = parseColor(to);
+  return formatColor(
+    parseColor(from).map((channel, index) => channel * (1 - ratio) + toChannels[index]! * ratio),
+  );
+}
+
+function maximizeBrightness(color: string): string {
+  const channels = parseColor(color);
+  return formatColor(channels.map((channel) => (channel * 255) / Math.max(...channels)));
+}
+
+function parseColor(color: string): number[] {
+  return [1, 3, 5].map((offset) => parseInt(color.slice(offset, offset + 2), 16));
+}
+
+function formatColor(channels: number[]): string {
+  return `#${channels.map((channel) => Math.round(channel).toString(16).padStart(2, '0')).join('')}`;
 }

@@ -1,4 +1,5 @@
 import type { GeoBounds } from '../../../platform/maps/GeoBounds';
+import { projectPosition } from '../../../platform/maps/mercator';
 
 /** A Web Mercator tile in XYZ numbering. */
 export interface TileId {
@@ -18,12 +19,14 @@ export interface TileRange {
 
 export function getTileRange(bounds: GeoBounds, z: number): TileRange {
   const unwrappedEast = bounds.east < bounds.west ? bounds.east + 360 : bounds.east;
+  const northwest = projectPosition(bounds.north, bounds.west);
+  const southeast = projectPosition(bounds.south, unwrappedEast);
   return {
     z,
-    minX: getColumn(bounds.west, z),
-    maxX: getColumn(unwrappedEast, z),
-    minY: getRow(bounds.north, z),
-    maxY: getRow(bounds.south, z),
+    minX: Math.floor(northwest.x * 2 ** z),
+    maxX: Math.floor(southeast.x * 2 ** z),
+    minY: clampRow(Math.floor(northwest.y * 2 ** z), z),
+    maxY: clampRow(Math.floor(southeast.y * 2 ** z), z),
   };
 }
 
@@ -68,15 +71,6 @@ export function wrapColumn(x: number, z: number): number {
 
 function countColumns({ z, minX, maxX }: TileRange): number {
   return Math.min(maxX - minX + 1, 2 ** z);
-}
-
-function getColumn(lon: number, z: number): number {
-  return Math.floor(((lon + 180) / 360) * 2 ** z);
-}
-
-function getRow(lat: number, z: number): number {
-  const mercatorY = Math.asinh(Math.tan((lat * Math.PI) / 180));
-  return clampRow(Math.floor(((1 - mercatorY / Math.PI) / 2) * 2 ** z), z);
 }
 
 function clampRow(y: number, z: number): number {

@@ -9,6 +9,7 @@ import {
 import { memo, useMemo, useRef, type ReactElement } from 'react';
 
 import type { StyledMapProps } from '../MapRenderers';
+import { MAX_ZOOM, MIN_ZOOM } from '../mercator';
 import { createAccuracyOverlay, createLineOverlay, type Overlay } from './Overlay';
 import { CAMERA_TRANSITION_MS, useMapLibreCamera } from './useMapLibreCamera';
 
@@ -55,7 +56,12 @@ export function MapLibreMap(props: StyledMapProps): ReactElement {
         onLongPress?.({ lat: lngLat[1], lon: lngLat[0] })
       }
     >
-      <Camera ref={cameraRef} initialViewState={camera.initialViewState} />
+      <Camera
+        ref={cameraRef}
+        initialViewState={camera.initialViewState}
+        minZoom={MIN_ZOOM}
+        maxZoom={MAX_ZOOM}
+      />
       {/* MapLibre stacks layers in the order of mounting, so lines are identified by index. */}
       {lineOverlays.map((overlay, index) => (
         <OverlaySource key={index} id={`line-${index}`} {...overlay} />

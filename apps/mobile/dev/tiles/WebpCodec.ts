@@ -1,4 +1,4 @@
-import initializeCanvasKit, { type ImageInfo } from 'canvaskit-wasm/full';
+import initializeCanvasKit, { type CanvasKit, type ImageInfo } from 'canvaskit-wasm/full';
 
 import type { RgbaImage } from '../../src/platform/maps/TileServices';
 
@@ -12,7 +12,10 @@ const LOSSLESS_QUALITY = 100;
 
 /** Skia's WebP codec in plain Node, where React Native Skia does not load. */
 export async function loadWebpCodec(): Promise<WebpCodec> {
-  const canvasKit = await initializeCanvasKit();
+  return createWebpCodec(await initializeCanvasKit());
+}
+
+export function createWebpCodec(canvasKit: CanvasKit): WebpCodec {
   const getImageInfo = (width: number, height: number): ImageInfo => ({
     width,
     height,
