@@ -24,6 +24,7 @@ const MAX_PRESENCE_AGE_MS = 1.5 * PUBLISH_INTERVAL_MS;
 /** The relay's side of the team protocol for one WebSocket. */
 export class Connection {
   private membership: Membership | null = null;
+  private isClosedByRelay = false;
   private readonly frameTokens = new TokenBucket(FRAME_RATE);
 
   constructor(
@@ -47,12 +48,12 @@ export class Connection {
     return false;
   }
 
-  /** `text` is null for a binary frame. */
-  handleMessage(text: string | null, now: number): void {
-    if (!this.admitFrame(now)) return;
+  handleMessage(data: Buffer, isBinary: boolean, now: number): void {
+    if (this.isClosedByRelay) return;
     if (!this.bus.isAvailable) return this.closeWithError('unavailable');
 
-    const frame = parseClientFrame(text);
+    const text = data.toString();
+    const frame = isBinary ? null : parseClientFrame(text);
     const { membership } = this;
     if (frame?.event === 'join' && !membership) {
       return this.joinRoom(frame.channel, frame.payload, now);
@@ -68,7 +69,7 @@ export class Connection {
 
     this.lastFrameAt = now;
     if (frame.event === 'heartbeat') return this.sendFrame(frame);
-    this.bus.publish(frame);
+    this.bus.publish(frame, text);
     if (frame.event === 'leave') this.close('normal');
   }
 
@@ -92,6 +93,7 @@ export class Connection {
   }
 
   close(reason: keyof typeof CLOSE_CODES): void {
+    this.isClosedByRelay = true;
     this.leaveRoom();
     this.webSocket.close(CLOSE_CODES[reason]);
   }
@@ -120,7 +122,8 @@ export class Connection {
     this.lastFrameAt = now;
     this.membership = { channel, identity, connection: this };
     this.rooms.addMembership(this.membership);
-    this.bus.publish({ channel, event: 'presence', payload: identity });
+    const presence = { channel, event: 'presence', payload: identity } as const;
+    this.bus.publish(presence, JSON.stringify(presence));
   }
 
   private leaveRoom(): void {
@@ -129,7 +132,7 @@ export class Connection {
   }
 
   private sendFrame(frame: RelayFrame): void {
-    this.writeBytes(encodeWebSocketFrame(frame));
+    this.writeBytes(encodeWebSocketFrame(JSON.stringify(frame)));
   }
 
   private sendError(code: RelayErrorCode): void {

@@ -56,8 +56,8 @@ export class Rooms {
     }
   }
 
-  private readonly deliverFrame = (frame: MemberFrame): void => {
-    const bytes = encodeWebSocketFrame(frame);
+  private readonly deliverFrame = (frame: MemberFrame, text: string): void => {
+    const bytes = encodeWebSocketFrame(text);
     for (const { identity, connection } of this.getMemberships(frame.channel)) {
       if (identity.memberId !== frame.payload.memberId) connection.writeBytes(bytes);
     }

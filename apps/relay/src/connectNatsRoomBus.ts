@@ -42,13 +42,15 @@ export async function connectNatsRoomBus(
     subscribe(channel, listener) {
       const subscription = connection.subscribe(channel, {
         callback(error, message) {
-          const frame = error ? null : parseRelayFrame(message.string());
-          if (frame && isMemberFrame(frame)) listener(frame);
+          if (error) return;
+          const text = message.string();
+          const frame = parseRelayFrame(text);
+          if (frame && isMemberFrame(frame)) listener(frame, text);
         },
       });
       return () => subscription.unsubscribe();
     },
-    publish: (frame) => connection.publish(frame.channel, JSON.stringify(frame)),
+    publish: (frame, text) => connection.publish(frame.channel, text),
     close: () => connection.close(),
   };
 }

@@ -9,7 +9,7 @@ export function createInProcessRoomBus(): RoomBus {
       listenersByChannel.set(channel, listener);
       return () => listenersByChannel.delete(channel);
     },
-    publish: (frame) => listenersByChannel.get(frame.channel)?.(frame),
+    publish: (frame, text) => listenersByChannel.get(frame.channel)?.(frame, text),
     close: () => Promise.resolve(),
   };
 }

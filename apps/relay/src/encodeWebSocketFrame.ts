@@ -1,15 +1,12 @@
-import type { RelayFrame } from '@hiking/team-protocol';
-
 const FINAL_TEXT_FRAME = 0x81;
 /** In the length field, announces that a 16-bit length follows. */
 const EXTENDED_LENGTH = 126;
 
 /**
- * Encodes an unmasked text frame (RFC 6455, section 5.2). `WebSocket.send` would repeat this work
- * for each recipient of a broadcast, and write the header and the payload as separate buffers.
+ * Encodes less than 64 KiB as an unmasked text frame (RFC 6455, section 5.2). `WebSocket.send`
+ * would repeat this for each recipient, and write the header and the payload as separate buffers.
  */
-export function encodeWebSocketFrame(frame: RelayFrame): Buffer {
-  const text = JSON.stringify(frame);
+export function encodeWebSocketFrame(text: string): Buffer {
   const byteLength = Buffer.byteLength(text);
   const header =
     byteLength < EXTENDED_LENGTH

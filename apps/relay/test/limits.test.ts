@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { createInProcessRoomBus } from '../src/createInProcessRoomBus';
 import { formatRoomCode } from './formatRoomCode';
 import { startTestRelay } from './startTestRelay';
-import { joinTwoClients, POSITION, TestClient } from './TestClient';
+import { joinTwoClients, TestClient } from './TestClient';
 
 jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
 
@@ -55,11 +55,11 @@ describe('frames', () => {
   it('terminates a connection that stops reading', async () => {
     const bus = createInProcessRoomBus();
     const client = await new TestClient((await startTestRelay({}, bus)).url).join();
-    const payload = { memberId: randomUUID(), displayName: 'x'.repeat(60_000), ...POSITION };
+    const payload = { memberId: randomUUID() };
 
     // The client cannot read during this synchronous loop, which overfills the kernel's buffers.
     for (let index = 0; index < 500; index++) {
-      bus.publish({ channel: client.channel, event: 'pos', payload });
+      bus.publish({ channel: client.channel, event: 'leave', payload }, ' '.repeat(60_000));
     }
 
     expect(await client.closed).toBe(1006);

@@ -3,7 +3,7 @@ import { joinTwoClients, POSITION, TestClient } from './TestClient';
 
 let url: string;
 beforeEach(async () => {
-  ({ url } = await startTestRelay());
+  ({ url } = await startTestRelay({ BATCH_INTERVAL_MS: '2' }));
 });
 
 it('sends a newcomer and a member the presence of each other', async () => {
@@ -75,6 +75,15 @@ it('forwards a leave and closes the connection', async () => {
 
   expect(await receiver.receiveFrame()).toMatchObject({ event: 'leave', payload: { memberId } });
   expect(await sender.closed).toBe(1000);
+});
+
+it('forwards a leave that the close of its connection follows at once', async () => {
+  const { sender, receiver } = await joinTwoClients(url);
+
+  sender.sendFrame('leave', sender.identity);
+  sender.socket.close();
+
+  expect(await receiver.receiveFrame()).toMatchObject({ event: 'leave' });
 });
 
 it('sends no leave when a connection closes', async () => {

@@ -5,7 +5,9 @@ import { registerCleanup } from './registerCleanup';
 
 /** Starts the real relay in this process on a loopback port. It stops when the test ends. */
 export async function startTestRelay(environment = {}, bus = createInProcessRoomBus()) {
-  const server = new RelayServer(parseConfiguration({ PORT: '0', ...environment }), bus);
+  // A batch would never run under fake timers, so a test that needs batching enables it.
+  const configuration = parseConfiguration({ PORT: '0', BATCH_INTERVAL_MS: '0', ...environment });
+  const server = new RelayServer(configuration, bus);
   const port = await server.listen();
   const stop = () => server.close();
   registerCleanup(stop);
