@@ -1,11 +1,12 @@
 import type { SharedPosition } from '@hiking/team-protocol';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '../../ServicesContext';
 import { formatCoordinates } from '../../ui/formatCoordinates';
 import { formatClockTime } from '../../ui/formatTime';
 import { IconButton } from '../../ui/IconButton';
-import { ListRow } from '../../ui/ListRow';
+import { Text } from '../../ui/Text';
 import { useCopyText } from '../../ui/useCopyText';
 
 interface LastPositionRowProps {
@@ -29,17 +30,24 @@ export function LastPositionRow({ label, position, ageMs }: LastPositionRowProps
   }
 
   return (
-    <ListRow
-      title={coordinates}
-      subtitle="Last position. It is removed after 10 min without contact."
-      accessory={
-        <IconButton
-          icon="copy-outline"
-          color="accent"
-          label={`Copy last position of ${label}`}
-          onPress={copyPosition}
-        />
-      }
-    />
+    <View style={styles.row}>
+      <View accessible style={styles.texts}>
+        <Text variant="caption" color="accent">
+          Out of contact · removed after 10 min
+        </Text>
+        <Text variant="callout">{coordinates}</Text>
+      </View>
+      <IconButton
+        icon="copy-outline"
+        color="accent"
+        label={`Copy last position of ${label}`}
+        onPress={copyPosition}
+      />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  texts: { flex: 1 },
+});

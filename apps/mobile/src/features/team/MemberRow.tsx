@@ -18,6 +18,8 @@ import { showMemberOnCompass } from './showMemberOnCompass';
 import type { TeamMember } from './TeamMember';
 import type { TeamSession } from './TeamSession';
 
+const ARROW_SIZE = 40;
+
 /** Two phones side by side report altitudes that differ by about this much. */
 const SAME_HEIGHT_TOLERANCE_M = 3;
 
@@ -66,7 +68,7 @@ export const MemberRow = observer(function MemberRow({
         <View style={offset && { transform: [{ rotate: `${offset.bearingDeg - headingDeg}deg` }] }}>
           <Icon
             name={offset ? 'arrow-up-circle' : 'person-circle'}
-            size={40}
+            size={ARROW_SIZE}
             color={isInContact ? 'positive' : 'secondaryText'}
           />
         </View>
@@ -90,7 +92,9 @@ export const MemberRow = observer(function MemberRow({
         </View>
       </Touchable>
       {position && !isInContact && (
-        <LastPositionRow label={label} position={position} ageMs={member.positionAgeMs} />
+        <View style={styles.lastPosition}>
+          <LastPositionRow label={label} position={position} ageMs={member.positionAgeMs} />
+        </View>
       )}
     </>
   );
@@ -121,4 +125,9 @@ const styles = StyleSheet.create({
   texts: { flex: 1 },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACING.sm },
   leadingText: { flexGrow: 1, flexShrink: 1 },
+  lastPosition: {
+    marginLeft: SPACING.md + ARROW_SIZE + SPACING.sm,
+    marginTop: -SPACING.sm,
+    marginBottom: SPACING.sm,
+  },
 });

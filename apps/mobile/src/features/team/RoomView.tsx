@@ -4,6 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { useServices } from '../../ServicesContext';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
+import { ConfirmDialog } from '../../ui/ConfirmDialog';
 import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
 import { ConnectionChip } from './ConnectionChip';
@@ -20,9 +21,16 @@ export const RoomView = observer(function RoomView({
   session: TeamSession;
 }): ReactElement {
   const { team } = useServices();
-  const [isInviting, setIsInviting] = useState(false);
+  const [dialog, setDialog] = useState<'invitation' | 'leave' | null>(null);
   const { roomCode, roster, status } = session;
   const hasMembers = roster.members.length > 0;
+  const closeDialog = (): void => setDialog(null);
+
+  function handleLeave(): void {
+    // Rejoining restores everything except the position of a member who is out of contact.
+    if (roster.members.every((member) => member.isInContact)) team.leaveRoom();
+    else setDialog('leave');
+  }
 
   return (
     <Screen
@@ -31,17 +39,12 @@ export const RoomView = observer(function RoomView({
       headerActions={<ConnectionChip state={status.state} />}
       footer={
         <ButtonRow>
-          <Button
-            label="Leave"
-            icon="exit-outline"
-            variant="danger"
-            onPress={() => team.leaveRoom()}
-          />
+          <Button label="Leave" icon="exit-outline" variant="danger" onPress={handleLeave} />
           <Button
             label="Invite"
             icon="qr-code-outline"
             variant={hasMembers ? 'secondary' : 'primary'}
-            onPress={() => setIsInviting(true)}
+            onPress={() => setDialog('invitation')}
           />
         </ButtonRow>
       }
@@ -56,7 +59,16 @@ export const RoomView = observer(function RoomView({
           message="Invite your team. If they are already in a room, check the code with them."
         />
       )}
-      {isInviting && <InvitationDialog roomCode={roomCode} onClose={() => setIsInviting(false)} />}
+      {dialog === 'invitation' && <InvitationDialog roomCode={roomCode} onClose={closeDialog} />}
+      {dialog === 'leave' && (
+        <ConfirmDialog
+          title="Someone is out of contact"
+          message="If you leave now, their last position is removed from your phone."
+          confirmLabel="Leave anyway"
+          onConfirm={() => team.leaveRoom()}
+          onClose={closeDialog}
+        />
+      )}
     </Screen>
   );
 });
