@@ -4,20 +4,13 @@ import type { AddressInfo } from 'node:net';
 import { gzipSync } from 'node:zlib';
 
 import type { TileUrls } from '../../src/platform/maps/TileServices';
+import { getTileUrls } from './getTileUrls';
 
 /** Returns the content of a path such as `/vector/14/8710/5740.pbf`, or null when there is none. */
 export type TileSource = (path: string) => Uint8Array | null;
 
 /** Returns true when it has taken over the response. */
 type RequestInterceptor = (path: string, response: ServerResponse) => boolean;
-
-export function getTileUrls(origin: string): TileUrls {
-  return {
-    vector: `${origin}/vector/{z}/{x}/{y}.pbf`,
-    elevation: `${origin}/terrarium/{z}/{x}/{y}.webp`,
-    glyphs: `${origin}/glyphs/{fontstack}/{range}.pbf`,
-  };
-}
 
 /** A loopback server that answers like the real providers, with gzip-encoded vector tiles. */
 export class TileServer {

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { View } from 'react-native';
 
 import { createWebpCodec } from '../../../../dev/tiles/WebpCodec';
-import { getTileUrls } from '../../../../dev/tiles/TileServer';
+import { getTileUrls } from '../../../../dev/tiles/getTileUrls';
 import { pressButton, renderApp, typeText } from '../../../../test/renderApp';
 import { startTestPhone, type TestPhone } from '../../../../test/TestPhone';
 import { createSyntheticTileSource } from '../../../../test/tiles/createSyntheticTileSource';
