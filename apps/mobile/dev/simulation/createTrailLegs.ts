@@ -27,7 +27,7 @@ function createTrailPoints(from: PathPoint, to: PathPoint, random: Random): Path
   const climbM = to.altM - from.altM;
   const sidewaysRad = ((computeBearingDeg(from, to) + 90) * Math.PI) / 180;
   const getCurveOffsetM = drawCurve(random, 0.4 * distanceM);
-  const getHillHeightM = drawCurve(random, 0.15 * Math.abs(climbM));
+  const getHillHeightM = drawCurve(random, 0.25 * Math.abs(climbM));
   const stretchFactor = Math.max(1, Math.abs(climbM) / distanceM / MAX_TRAIL_GRADE);
   const switchbackWidthM = POINT_SPACING_M * Math.sqrt(stretchFactor ** 2 - 1);
   const pointCount = Math.ceil(distanceM / POINT_SPACING_M);

@@ -19,13 +19,16 @@ interface PreviewScenario {
 
 const HIKE_LEGS = createTrailLegs([
   'hungerburg',
-  'arzlerAlm',
+  'gramartboden',
+  'umbruegglerAlm',
+  'achselkopf',
+  'hoettingerAlm',
   'bodensteinAlm',
   'seegrube',
   'hafelekarspitze',
   'seegrube',
-  'hoettingerAlm',
-  'umbruegglerAlm',
+  'bodensteinAlm',
+  'arzlerAlm',
   'hungerburg',
 ]);
 
@@ -49,7 +52,7 @@ export const PREVIEW_SCENARIOS: Record<ScenarioName, PreviewScenario> = {
     initialData: 'footprints',
     start: LANDMARKS.hungerburg,
     legs: HIKE_LEGS,
-    elapsedS: 7000,
+    elapsedS: 9000,
   },
   stairs: {
     label: 'Stairs',
