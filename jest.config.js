@@ -48,7 +48,9 @@ function createNativeProject(platform, preset, testMatch) {
     resolver: '<rootDir>/apps/mobile/test/setup/resolveModule.js',
     setupFiles: [
       ...preset.setupFiles,
+      '<rootDir>/apps/mobile/test/setup/mockWorklets.ts',
       'react-native-gesture-handler/jestSetup.js',
+      '@shopify/flash-list/jestSetup.js',
       '@shopify/react-native-skia/jestSetup.js',
     ],
     transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },

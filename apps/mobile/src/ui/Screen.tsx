@@ -45,7 +45,8 @@ export function Screen({
           <Text
             role="heading"
             variant={isTab ? 'title' : 'headline'}
-            numberOfLines={2}
+            numberOfLines={isTab ? 1 : 2}
+            adjustsFontSizeToFit={isTab}
             style={styles.fill}
           >
             {title}
