@@ -3,9 +3,9 @@ import initializeCanvasKit, { type CanvasKit, type ImageInfo } from 'canvaskit-w
 import type { RgbaImage } from '../../src/platform/maps/TileServices';
 
 export interface WebpCodec {
-  decodeImage(encodedBytes: Uint8Array): RgbaImage | null;
+  decodeImage: (encodedBytes: Uint8Array) => RgbaImage | null;
   /** Lossless. */
-  encodeImage(image: RgbaImage): Uint8Array;
+  encodeImage: (image: RgbaImage) => Uint8Array;
 }
 
 const LOSSLESS_QUALITY = 100;

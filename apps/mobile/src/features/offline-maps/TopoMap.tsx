@@ -23,6 +23,7 @@ export const TopoMap = observer(function TopoMap(props: TrackMapProps): ReactEle
     (zoom >= MIN_ZOOM_TO_PREFER_FILES || !platform.deviceState.isOnline);
   const serverUrls = usesFiles ? null : platform.buildConfiguration.tileUrls;
   const fileUrls = offlineMaps.directory.urlTemplates;
+  // No server has contours, so that template always names the files.
   const mapStyle = useMemo(
     () => createTopoStyle(theme, units, { ...fileUrls, ...serverUrls }),
     [theme, units, fileUrls, serverUrls],

@@ -8,7 +8,7 @@ export function waitForDelay(delayMs: number, signal: AbortSignal): Promise<void
     }, delayMs);
     function handleAbort(): void {
       clearTimeout(timer);
-      reject(signal.reason);
+      reject(signal.reason as Error);
     }
     signal.addEventListener('abort', handleAbort);
   });

@@ -21,12 +21,12 @@ export type TileResponse = Pick<Response, 'status' | 'arrayBuffer'> & {
 
 export interface TileServices {
   /** The standard `fetch`, which also decodes the response's `Content-Encoding`. */
-  fetch(
+  fetch: (
     url: string,
     init: { headers: Record<string, string>; credentials: 'omit'; signal: AbortSignal },
-  ): Promise<TileResponse>;
+  ) => Promise<TileResponse>;
   /** Returns null when `encodedBytes` is not a valid image. */
-  decodeImage(encodedBytes: Uint8Array): RgbaImage | null;
+  decodeImage: (encodedBytes: Uint8Array) => RgbaImage | null;
   /** Deletes the tiles that the renderer cached while the map was viewed online. */
-  clearRendererCache(): Promise<void>;
+  clearRendererCache: () => Promise<void>;
 }

@@ -15,7 +15,7 @@ interface DownloadQueueOptions {
   readonly repository: MapRegionRepository;
   readonly directory: TileDirectory;
   readonly timer: RetryTimer;
-  onRegionReady(): void;
+  readonly onRegionReady: () => void;
 }
 
 /** Completes the incomplete regions, one at a time, whenever the app is open and online. */

@@ -37,8 +37,8 @@ interface RegionDownloadOptions {
   readonly fileSystem: FileSystem;
   readonly decodeImage: TileServices['decodeImage'];
   readonly signal: AbortSignal;
-  onProgress(progress: DownloadProgress): void;
-  onVectorTransfer(transferredVectorBytes: number): void;
+  readonly onProgress: (progress: DownloadProgress) => void;
+  readonly onVectorTransfer: (transferredVectorBytes: number) => void;
 }
 
 /** One attempt to complete a region. The files on disk are its only checkpoint. */

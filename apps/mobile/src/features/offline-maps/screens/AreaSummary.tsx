@@ -10,7 +10,8 @@ import { measureBounds } from '../regionGeometry';
 
 interface AreaSummaryProps {
   bounds: GeoBounds;
-  sizeStat: Stat;
+  /** Null shows the outline alone. */
+  sizeStat: Stat | null;
 }
 
 /** The outline of an area on the map, with its extent and its size on disk. */
@@ -33,7 +34,7 @@ export const AreaSummary = observer(function AreaSummary({
         outlines={outlines}
         style={styles.map}
       />
-      <StatGrid stats={[{ label: 'Area', value: `${extent} ${symbol}` }, sizeStat]} />
+      {sizeStat && <StatGrid stats={[{ label: 'Area', value: `${extent} ${symbol}` }, sizeStat]} />}
     </>
   );
 });

@@ -10,9 +10,7 @@ import { Button } from '../../../ui/Button';
 import { Screen } from '../../../ui/Screen';
 import { Text } from '../../../ui/Text';
 import { TextField } from '../../../ui/TextField';
-import { NO_VALUE } from '../../../ui/UnitFormatter';
 import { useRunAction } from '../../../ui/useRunAction';
-import type { DownloadEstimate } from '../download/estimateDownload';
 import { padBounds } from '../regionGeometry';
 import { AreaSummary } from './AreaSummary';
 import { DownloadNotice } from './DownloadNotice';
@@ -63,8 +61,10 @@ const DownloadForm = observer(function DownloadForm({
   // Free space is not observable. This renews the estimate when the user returns from freeing some.
   void platform.deviceState.isForeground;
   const estimate = offlineMaps.estimateDownload(bounds);
-  const size =
-    estimate.result === 'tooLarge' ? NO_VALUE : formatSize(estimate.sizeBytes, settings.formatter);
+  const sizeStat =
+    estimate.result === 'tooLarge'
+      ? null
+      : { label: 'Estimated size', value: formatSize(estimate.sizeBytes, settings.formatter) };
 
   function startDownload(): void {
     router.replace(`/offline-maps/${offlineMaps.startDownload(bounds, name)}`);
@@ -84,7 +84,7 @@ const DownloadForm = observer(function DownloadForm({
       }
     >
       <DownloadNotice estimate={estimate} />
-      <AreaSummary bounds={bounds} sizeStat={{ label: 'Estimated size', value: size }} />
+      <AreaSummary bounds={bounds} sizeStat={sizeStat} />
       <TextField
         label="Name"
         value={name}

@@ -40,7 +40,7 @@ export const DownloadStatus = observer(function DownloadStatus({
       {download.state === 'active' && (
         <ProgressBar label={`Download of ${region.name}`} fraction={download.fraction} />
       )}
-      <Text variant="caption" color="secondaryText">
+      <Text variant="caption" color="secondaryText" style={styles.message}>
         {download.message}
       </Text>
       <ButtonRow>
@@ -67,4 +67,5 @@ const styles = StyleSheet.create({
   status: { gap: SPACING.sm },
   heading: { flexDirection: 'row', gap: SPACING.md },
   title: { flex: 1 },
+  message: { marginBottom: SPACING.xs },
 });

@@ -13,6 +13,8 @@ import { getDownloadMapHref } from '../getDownloadMapHref';
 const BOUNDS = { west: 11.38, south: 47.3, east: 11.39, north: 47.31 };
 const ORIGIN = 'http://127.0.0.1';
 
+const FakeStyledMap = (props) => <View testID="topo-map" {...props} />;
+
 let phone: TestPhone;
 let responseStatus: number;
 
@@ -22,7 +24,7 @@ beforeEach(async () => {
   phone = await startTestPhone({
     configurePlatform: (platform) => {
       platform.buildConfiguration.tileUrls = getTileUrls(ORIGIN);
-      platform.mapRenderers.StyledMap = (props) => <View testID="topo-map" {...props} />;
+      platform.mapRenderers.StyledMap = FakeStyledMap;
       platform.tiles.decodeImage = decodeImage;
       platform.tiles.fetch = async (url) => ({
         status: responseStatus,

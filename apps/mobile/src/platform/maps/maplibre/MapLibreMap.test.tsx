@@ -29,8 +29,9 @@ const PROPS: StyledMapProps = {
 const MOVED_CAMERA = { center: { lat: 47.31, lon: 11.42 }, zoom: 15, bearingDeg: 90 };
 const MOVED_VIEW_STATE = { center: [11.42, 47.31], zoom: 15, bearing: 90 };
 
-const getElement = (type: string) =>
-  screen.container.queryAll((element) => element.type === type)[0];
+const listElements = (type: string) =>
+  screen.container.queryAll((element) => element.type === type);
+const getElement = (type: string) => listElements(type)[0];
 
 async function renderLoadedMap(props: Partial<StyledMapProps> = {}) {
   await render(<MapLibreMap {...PROPS} {...props} />);
@@ -132,6 +133,15 @@ it('draws the segments of a line unconnected, in its color and width', async () 
     'line-color': '#FFB340',
     'line-width': 4,
   });
+});
+
+it('stacks each line above the previous one', async () => {
+  const line = { segments: [], color: '#FFB340', opacity: 1, widthPt: 4 };
+
+  await renderLoadedMap({ lines: ['route', 'track'].map((id) => ({ ...line, id })) });
+
+  const [routeLayer, trackLayer] = listElements('Layer');
+  expect(trackLayer.props.afterId).toBe(routeLayer.props.id);
 });
 
 it('scales the accuracy circle in meters', async () => {

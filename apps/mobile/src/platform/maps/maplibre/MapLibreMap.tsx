@@ -16,12 +16,13 @@ import { CAMERA_TRANSITION_MS, useMapLibreCamera } from './useMapLibreCamera';
 /** Memoized, because `GeoJSONSource` serializes its data on every render. */
 const OverlaySource = memo(function OverlaySource({
   id,
+  afterId,
   geometry,
   layer,
-}: Overlay & { id: string }): ReactElement {
+}: Overlay & { id: string; afterId?: string }): ReactElement {
   return (
     <GeoJSONSource id={id} data={geometry}>
-      <Layer id={id} {...layer} />
+      <Layer id={id} afterId={afterId} {...layer} />
     </GeoJSONSource>
   );
 });
@@ -62,9 +63,14 @@ export function MapLibreMap(props: StyledMapProps): ReactElement {
         minZoom={MIN_ZOOM}
         maxZoom={MAX_ZOOM}
       />
-      {/* MapLibre stacks layers in the order of mounting, so lines are identified by index. */}
+      {/* Android restores the layers in arbitrary order after a style change, hence `afterId`. */}
       {lineOverlays.map((overlay, index) => (
-        <OverlaySource key={index} id={`line-${index}`} {...overlay} />
+        <OverlaySource
+          key={index}
+          id={`line-${index}`}
+          afterId={index === 0 ? undefined : `line-${index - 1}`}
+          {...overlay}
+        />
       ))}
       {accuracyCircle && <OverlaySource id="accuracy" {...createAccuracyOverlay(accuracyCircle)} />}
       {annotations.map(({ id, position, label, view, onPress }) => (

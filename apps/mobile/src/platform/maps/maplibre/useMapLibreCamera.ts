@@ -15,9 +15,9 @@ interface ViewState {
 interface MapLibreCamera {
   initialViewState: ViewState;
   /** MapLibre ignores camera commands until it has loaded a style. */
-  handleLoad(): void;
-  handleMoveStart(isGesture: boolean): void;
-  handleMoveEnd(viewState: ViewState): void;
+  handleLoad: () => void;
+  handleMoveStart: (isGesture: boolean) => void;
+  handleMoveEnd: (viewState: ViewState) => void;
 }
 
 /** Keeps MapLibre in step with the `camera` prop, and reports the user's gestures. */
@@ -32,9 +32,10 @@ export function useMapLibreCamera(
   const moveToCamera = useEffectEvent(moveCamera);
 
   useEffect(() => {
-    if (!isLoaded || isGestureActive.current || compareStructural(camera, renderedCamera.current))
-      return;
+    if (!isLoaded || compareStructural(camera, renderedCamera.current)) return;
     renderedCamera.current = camera;
+    // The move replaces any gesture. iOS reports no end for a zoom gesture that was interrupted.
+    isGestureActive.current = false;
     moveToCamera(convertToViewState(camera));
   }, [camera, isLoaded]);
 
