@@ -1,9 +1,12 @@
 import { HOUR_MS, MINUTE_MS } from '../durations';
+import { clampToRange, type NumberRange } from '../ranges';
+import type { AltitudeFusion } from './altitudeFusion';
 
 /** A change of direction counts once it reaches this height. */
 const BAROMETER_HYSTERESIS_M = 3;
-/** Smoothed GPS altitude still wanders by about 10 m to either side. */
-const GPS_HYSTERESIS_M = 20;
+/** GPS altitude wanders for minutes, and farther on a receiver with more short-term noise. */
+const GPS_HYSTERESIS_PER_NOISE = 28;
+const GPS_HYSTERESIS_RANGE_M: NumberRange = { min: 10, max: 25 };
 /** The ground is level when the height stays within half the hysteresis for this long. */
 const LEVEL_DURATION_MS = 5 * MINUTE_MS;
 /** On level ground, a slower change is weather. At walking speed, it equals a grade of 0.2 %. */
@@ -24,6 +27,12 @@ export function createAscentCounter(): AscentCounter {
   return { direction: 'level', riseM: 0, fallM: 0, levelDurationMs: 0, levelClimbM: 0 };
 }
 
+export function selectHysteresisM({ source, gps }: AltitudeFusion): number {
+  return source === 'gps' && gps
+    ? clampToRange(GPS_HYSTERESIS_PER_NOISE * gps.noise.noiseM, GPS_HYSTERESIS_RANGE_M)
+    : BAROMETER_HYSTERESIS_M;
+}
+
 export function computeMaxDriftM(intervalMs: number): number {
   return (MAX_DRIFT_M_PER_H * intervalMs) / HOUR_MS;
 }
@@ -33,9 +42,8 @@ export function countClimbM(
   counter: AscentCounter,
   climbM: number,
   intervalMs: number,
-  isBarometric: boolean,
+  hysteresisM: number,
 ): number {
-  const hysteresisM = isBarometric ? BAROMETER_HYSTERESIS_M : GPS_HYSTERESIS_M;
   detectLevelGround(counter, climbM, intervalMs, hysteresisM / 2);
   const { direction } = counter;
   const driftM = direction === 'level' ? computeMaxDriftM(intervalMs) : 0;

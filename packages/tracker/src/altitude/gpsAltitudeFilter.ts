@@ -1,4 +1,9 @@
 import { computeSmoothingGain, MAX_GAP_MS, SECOND_MS } from '../durations';
+import {
+  createNoiseEstimation,
+  updateNoiseEstimation,
+  type NoiseEstimation,
+} from './noiseEstimation';
 
 /** Removes the jitter between fixes and lags by about 3 m on a steep climb. */
 const SMOOTHING_MS = 20 * SECOND_MS;
@@ -19,6 +24,7 @@ export interface GpsAltitude {
 export interface GpsAltitudeFilter {
   lastMeasurement: GpsAltitude;
   bestVAccM: number;
+  noise: NoiseEstimation;
   spikeCount: number;
   /** A Pause or a ride ended since the last measurement. */
   isInterrupted: boolean;
@@ -27,10 +33,11 @@ export interface GpsAltitudeFilter {
 }
 
 export function createGpsAltitudeFilter(measurement: GpsAltitude): GpsAltitudeFilter {
-  const { altM, vAccM } = measurement;
+  const { altM, vAccM, measuredAt } = measurement;
   return {
     lastMeasurement: measurement,
     bestVAccM: vAccM,
+    noise: createNoiseEstimation(altM, measuredAt),
     spikeCount: 0,
     isInterrupted: false,
     altM,
@@ -55,12 +62,13 @@ export function filterGpsAltitude(
     filter.spikeCount > MAX_SPIKE_COUNT ||
     measurement.vAccM * RESTART_ACCURACY_RATIO <= filter.bestVAccM
   ) {
-    Object.assign(filter, createGpsAltitudeFilter(measurement));
+    Object.assign(filter, createGpsAltitudeFilter(measurement), { noise: filter.noise });
     return isResumed ? 'resumed' : 'corrected';
   }
   if (isSpike) return 'rejected';
 
   filter.lastMeasurement = measurement;
+  updateNoiseEstimation(filter.noise, measurement.altM, measurement.measuredAt);
   filter.bestVAccM = Math.min(filter.bestVAccM, measurement.vAccM);
   filter.altM += computeSmoothingGain(intervalMs, SMOOTHING_MS) * (measurement.altM - filter.altM);
   return 'accepted';

@@ -1,6 +1,6 @@
 import { SECOND_MS } from '../durations';
 
-/** Barometer noise is correlated for a few seconds, so closer samples would understate it. */
+/** Sensor noise is correlated for a few seconds, so closer samples would understate it. */
 const SAMPLE_INTERVAL_MS = 4 * SECOND_MS;
 /** A typical phone. */
 const INITIAL_NOISE_M = 0.3;

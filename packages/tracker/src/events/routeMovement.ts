@@ -1,4 +1,5 @@
 import { getFusedAltM, getLiveBarometer } from '../altitude/altitudeFusion';
+import { selectHysteresisM } from '../altitude/ascent';
 import { isCurrent, SECOND_MS } from '../durations';
 import { isSelfPropelled } from '../motion/motionDetection';
 import { isRideSuspected } from '../motion/vehicleDetection';
@@ -58,6 +59,7 @@ function createSample(state: TrackerState, movement: MeasuredMovement): Sample {
     position: selectPosition(state, measuredAt),
     altM: getFusedAltM(altitude) ?? 0,
     isBarometric: altitude.source === 'barometer',
+    hysteresisM: selectHysteresisM(altitude),
     temperatureScale: altitude.temperatureScale.scale,
     gpsAltM: isCurrent(gpsAltitude, measuredAt) ? gpsAltitude.altM : null,
     pressureHPa: barometer?.pressureHPa ?? null,

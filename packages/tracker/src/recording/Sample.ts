@@ -22,6 +22,7 @@ export interface Sample extends Movement {
   /** 0 while no sensor has given an altitude. Initialization corrects it later. */
   altM: number;
   isBarometric: boolean;
+  hysteresisM: number;
   /** The factor that `climbM` includes. */
   temperatureScale: number;
   gpsAltM: number | null;

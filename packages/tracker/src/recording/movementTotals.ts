@@ -36,7 +36,7 @@ export function countMovement(counter: MovementCounter, sample: Sample): Totals 
   if (intervalMs > MAX_REST_MS) Object.assign(counter, createMovementCounter());
   counter.lastSampleT = Math.max(counter.lastSampleT ?? t, t);
   const lastProgressT = (counter.lastProgressT ??= t);
-  const climbM = countClimbM(counter.ascentCounter, sample.climbM, intervalMs, sample.isBarometric);
+  const climbM = countClimbM(counter.ascentCounter, sample.climbM, intervalMs, sample.hysteresisM);
   if (distanceM === 0 && climbM === 0 && floorChange === 0 && !sample.isMovingWithoutSignal) {
     return null;
   }
