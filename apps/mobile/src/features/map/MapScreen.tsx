@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { SPACING } from '../../ui/theme';
 import { useTheme } from '../../ui/ThemeContext';
 import { useLayoutSize } from '../../ui/useLayoutSize';
 import { LocationAccessBanner } from '../safety/position/LocationAccessBanner';
@@ -14,7 +15,9 @@ export function MapScreen(): ReactElement {
   const { size, onLayout } = useLayoutSize();
   return (
     <View style={[styles.fill, { paddingTop: insets.top, backgroundColor: colors.background }]}>
-      <LocationAccessBanner />
+      <View style={styles.banner}>
+        <LocationAccessBanner />
+      </View>
       <View testID="map-frame" onLayout={onLayout} style={styles.fill}>
         {size && <LiveMap size={size} />}
       </View>
@@ -24,4 +27,5 @@ export function MapScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  banner: { paddingHorizontal: SPACING.sm },
 });

@@ -89,6 +89,7 @@ export function useGridCamera(props: TrackMapProps): GridCamera {
   };
 
   const pan = usePanGesture({
+    testID: 'pan',
     enabled: isInteractive,
     averageTouches: true,
     onActivate: beginGesture,
@@ -108,6 +109,7 @@ export function useGridCamera(props: TrackMapProps): GridCamera {
     },
   });
   const pinch = usePinchGesture({
+    testID: 'pinch',
     enabled: isInteractive,
     onActivate: beginGesture,
     onUpdate: ({ scaleChange, focalX, focalY }) => {
@@ -121,6 +123,7 @@ export function useGridCamera(props: TrackMapProps): GridCamera {
     },
   });
   const longPress = useLongPressGesture({
+    testID: 'longPress',
     enabled: onLongPress !== undefined,
     onActivate: (point) => {
       'worklet';

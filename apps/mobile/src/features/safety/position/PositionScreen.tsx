@@ -21,10 +21,12 @@ import { LocationAccessBanner } from './LocationAccessBanner';
 import { useDisplayedFix } from './useDisplayedFix';
 
 const TITLE = 'My position';
+const FIRST_FIX_ADVICE =
+  'Move to where you can see the sky. GPS works without mobile signal, but the first fix can take a few minutes.';
 
 /** The position in every common format, for reading out in an emergency. */
 export const PositionScreen = observer(function PositionScreen(): ReactElement {
-  const { platform, settings, time, tracking } = useServices();
+  const { access, platform, settings, time, tracking } = useServices();
   const { formatter } = settings;
   const runAction = useRunAction();
   const copyText = useCopyText();
@@ -38,7 +40,7 @@ export const PositionScreen = observer(function PositionScreen(): ReactElement {
         <EmptyState
           icon="locate"
           title="No GPS fix yet"
-          message="Move to where you can see the sky. GPS works without mobile signal, but the first fix can take a few minutes."
+          message={access.problem?.preventsRecording ? undefined : FIRST_FIX_ADVICE}
         />
       </Screen>
     );
