@@ -41,3 +41,16 @@ it('forwards a position with only its production dependencies', async () => {
 
   expect(await receiver.receiveFrame()).toMatchObject({ event: 'pos' });
 });
+
+it('creates no file in its working, home or temporary directory', async () => {
+  const expectedPaths = readdirSync(directory, { recursive: true });
+  const environment = { HOME: directory, TMPDIR: directory, TSX_DISABLE_CACHE: '1' };
+  const relay = await spawnRelay(environment, directory);
+  const { sender, receiver } = await joinTwoClients(relay.url);
+
+  sender.sendPosition();
+  await receiver.receiveFrame();
+  await relay.kill('SIGTERM');
+
+  expect(readdirSync(directory, { recursive: true })).toEqual(expectedPaths);
+});

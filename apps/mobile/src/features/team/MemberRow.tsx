@@ -12,6 +12,7 @@ import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { NO_VALUE, type UnitFormatter } from '../../ui/UnitFormatter';
+import { useObservedWhileVisible } from '../../ui/useObservedWhileVisible';
 import { describeMemberAge } from './describeMemberAge';
 import { LastPositionRow } from './LastPositionRow';
 import { showMemberOnCompass } from './showMemberOnCompass';
@@ -20,7 +21,7 @@ import type { TeamSession } from './TeamSession';
 
 const ARROW_SIZE = 40;
 
-/** Two phones side by side report altitudes that differ by about this much. */
+/** A smaller difference is within the error of the two altitudes. */
 const SAME_HEIGHT_TOLERANCE_M = 3;
 
 interface MemberRowProps {
@@ -42,10 +43,13 @@ export const MemberRow = observer(function MemberRow({
   headingDeg,
 }: MemberRowProps): ReactElement {
   const services = useServices();
-  const { ownPosition, roster } = session;
+  const { ownPosition, age, positionAgeMs } = useObservedWhileVisible(() => ({
+    ownPosition: session.ownPosition,
+    age: describeMemberAge(member),
+    positionAgeMs: member.positionAgeMs,
+  }));
   const { isInContact, position } = member;
-  const label = roster.getLabel(member);
-  const age = describeMemberAge(member);
+  const label = session.roster.getLabel(member);
   const offset =
     ownPosition && position && describeOffset(ownPosition, position, services.settings.formatter);
   const spokenOffset = offset
@@ -93,7 +97,7 @@ export const MemberRow = observer(function MemberRow({
       </Touchable>
       {position && !isInContact && (
         <View style={styles.lastPosition}>
-          <LastPositionRow label={label} position={position} ageMs={member.positionAgeMs} />
+          <LastPositionRow label={label} position={position} ageMs={positionAgeMs} />
         </View>
       )}
     </>
@@ -124,7 +128,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, padding: SPACING.md },
   texts: { flex: 1 },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACING.sm },
-  leadingText: { flexGrow: 1, flexShrink: 1 },
+  leadingText: { flexGrow: 1, maxWidth: '100%' },
   lastPosition: {
     marginLeft: SPACING.md + ARROW_SIZE + SPACING.sm,
     marginTop: -SPACING.sm,

@@ -2,8 +2,11 @@ import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 
 import type { RelayFailure } from '../../platform/team/TeamRelay';
+import { useServices } from '../../ServicesContext';
 import { Banner } from '../../ui/Banner';
 import { formatAge } from '../../ui/formatTime';
+import { useObservedWhileVisible } from '../../ui/useObservedWhileVisible';
+import { AccessBanner } from '../onboarding/AccessBanner';
 import { STALE_POSITION_AGE_MS } from './TeamMember';
 import type { TeamSession } from './TeamSession';
 
@@ -18,7 +21,10 @@ export const RoomBanner = observer(function RoomBanner({
 }: {
   session: TeamSession;
 }): ReactElement | null {
-  const { ownPosition, status } = session;
+  const ownPosition = useObservedWhileVisible(() => session.ownPosition);
+  const { locationAccess } = useServices().access.trackerCapabilities;
+  const { status } = session;
+
   if (status.failure) {
     const cause = FAILURE_CAUSES[status.failure] ?? 'Your own track is not affected.';
     return (
@@ -38,12 +44,13 @@ export const RoomBanner = observer(function RoomBanner({
       />
     );
   }
+  if (locationAccess === 'none') return <AccessBanner />;
   if (!ownPosition) {
     return (
       <Banner
         icon="locate-outline"
         title="Waiting for your position"
-        message="Your team cannot see where you are yet. This needs location access and open sky."
+        message="Your team cannot see where you are yet. GPS works best under open sky."
       />
     );
   }
@@ -53,6 +60,14 @@ export const RoomBanner = observer(function RoomBanner({
         icon="locate-outline"
         title="No GPS signal"
         message={`Distances are from where you were ${formatAge(ownPosition.fixAgeMs)}.`}
+      />
+    );
+  }
+  if (locationAccess === 'foreground') {
+    return (
+      <Banner
+        title="Sharing only while the app is open"
+        message="To share with your screen locked, set location access to Always in your phone's Settings."
       />
     );
   }

@@ -172,6 +172,16 @@ describe('in a room', () => {
     expect(ana.services.team.session).toBeNull();
   });
 
+  it('warns that sharing stops on lock without "Always" location access', async () => {
+    const phone = await startTestPhone({ access: { locationPermission: 'whenInUse' } });
+    phone.services.team.createRoom('Ana');
+    phone.simulateLegs({ type: 'rest', durationS: 5 });
+
+    await renderApp(phone, '/team');
+
+    expect(screen.getByText('Sharing only while the app is open')).toBeOnTheScreen();
+  });
+
   it('shows on Now that the position is shared, until Leave', async () => {
     await renderRoom('/');
 

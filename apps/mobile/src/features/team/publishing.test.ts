@@ -22,13 +22,14 @@ async function startSharing() {
 
 afterEach(() => jest.restoreAllMocks());
 
-it('publishes every 10 s while Resting with the screen locked', async () => {
+it.each(['resting', 'paused'])('publishes every 10 s while %s and locked', async (state) => {
   const { phone, publish } = await startSharing();
+  if (state === 'paused') phone.services.tracking.sendControl('pause');
   phone.platform.deviceState.updateState({ isForeground: false });
 
   phone.simulateLegs({ type: 'rest', durationS: 600 });
 
-  expect(phone.services.tracking.trackingState).toBe('resting');
+  expect(phone.services.tracking.trackingState).toBe(state);
   expect(publish).toHaveBeenCalledTimes(60);
   expect(publish.mock.lastCall![0]!.fixAgeMs).toBeLessThanOrEqual(1000);
 });
