@@ -1,5 +1,3 @@
-import '@shopify/flash-list/jestSetup';
-
 import { act, screen, within } from '@testing-library/react-native';
 
 import { layOutChart, readDrawnLine } from '../elevationChart';

@@ -1,5 +1,3 @@
-import '@shopify/flash-list/jestSetup';
-
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { CHART_SIZE, dragOnChart, getLinePath, layOutChart } from '../../../test/elevationChart';
@@ -164,6 +162,18 @@ describe('Charts', () => {
 });
 
 describe('Footprint detail', () => {
+  it('marks the scrubbed point on the map', async () => {
+    await openDayWithTwoWalks();
+    await fireEvent(screen.getByLabelText('Map of the track'), 'layout', {
+      nativeEvent: { layout: CHART_SIZE },
+    });
+    expect(screen.queryByLabelText('Selected point')).toBeNull();
+
+    await performAction('Position on the chart', 'decrement');
+
+    expect(screen.getByLabelText('Selected point')).toBeOnTheScreen();
+  });
+
   it('exports one walk without its first and last 200 m', async () => {
     await openDayWithTwoWalks();
 
