@@ -9,6 +9,7 @@ const SCREENSHOT_PATH = path.join(__dirname, '../../../../test-results/offline-m
 
 /** With the margin that the screen adds, this is the whole Innsbruck data set. */
 const DOWNLOAD_ROUTE = '/offline-maps/download?west=11.27&south=47.23&east=11.49&north=47.385';
+const NORDKETTE_VIEW = { center: [11.3825, 47.3035], zoom: 14 };
 
 const tiles = loadInnsbruckTiles();
 const server = new TileServer((tilePath) => tiles.get(tilePath) ?? null);
@@ -35,13 +36,13 @@ function listRenderedProperties(layerId: string) {
 }
 
 /** MapLibre treats a missing file as an empty tile and reports no error, so the reads are watched. */
-function recordMissingFiles() {
+function recordFileReads() {
   return page.evaluate(() => {
     const { fileSystem } = globalThis.preview.phone.services.platform;
     const exists = fileSystem.exists.bind(fileSystem);
-    globalThis.missingFileUris = [];
+    globalThis.fileReads = [];
     fileSystem.exists = (uri) => {
-      if (uri.includes('/maps/') && !exists(uri)) globalThis.missingFileUris.push(uri);
+      if (uri.includes('/maps/')) globalThis.fileReads.push({ uri, isFound: exists(uri) });
       return exists(uri);
     };
   });
@@ -68,13 +69,14 @@ beforeAll(async () => {
   // Until now the browser has logged an HTTP 404 for each overview tile that the data set lacks.
   errors.length = 0;
   page.on('requestfailed', (request) => failedRequestUrls.push(request.url()));
-  await recordMissingFiles();
+  await recordFileReads();
   await page.evaluate(() => {
     delete globalThis.maplibreMap;
     globalThis.preview.phone.deviceState.updateState({ isOnline: false });
     globalThis.router.navigate('/map');
   });
   await page.waitForFunction(() => 'maplibreMap' in globalThis);
+  await page.evaluate((view) => void globalThis.maplibreMap.jumpTo(view), NORDKETTE_VIEW);
   await waitForIdleMap();
   await page.screenshot({ path: SCREENSHOT_PATH });
 }, 300_000);
@@ -84,10 +86,19 @@ afterAll(async () => {
   await browser?.close();
 });
 
-it('renders from the downloaded files with no failed request', async () => {
-  const missingFileUris = await page.evaluate(() => globalThis.missingFileUris);
+it('reads every kind of data from the downloaded files', async () => {
+  const fileReads = await page.evaluate(() => globalThis.fileReads);
 
-  expect([...failedRequestUrls, ...missingFileUris, ...errors]).toEqual([]);
+  const kinds = new Set(fileReads.map(({ uri }) => uri.match(/maps\/(\w+)/)[1]));
+  expect(kinds).toEqual(new Set(['vector', 'elevation', 'contour', 'glyphs']));
+});
+
+it('has no failed request', async () => {
+  const failedReads = await page.evaluate(() =>
+    globalThis.fileReads.filter(({ isFound }) => !isFound),
+  );
+
+  expect([...failedRequestUrls, ...failedReads, ...errors]).toEqual([]);
 });
 
 it.each(['trail', 'contour', 'forest', 'scree', 'cliff', 'waterway'])(
@@ -101,7 +112,7 @@ it.each([
   ['peak', { name: 'Hafelekarspitze', ele: 2334 }],
   ['hut', { name: 'Bodenstein Alm' }],
   ['contour-elevation', { ele: 1900 }],
-])('labels a %s', async (layerId, expectedProperties) => {
+])('draws %s labels', async (layerId, expectedProperties) => {
   expect(await listRenderedProperties(layerId)).toContainEqual(
     expect.objectContaining(expectedProperties),
   );

@@ -14,7 +14,7 @@ import { deleteRegionFiles } from './tiles/deleteRegionFiles';
 import { TileDirectory } from './tiles/TileDirectory';
 import { waitForDelay } from './waitForDelay';
 
-export const DEFAULT_REGION_NAME = 'Offline map';
+const DEFAULT_REGION_NAME = 'Offline map';
 
 /** The map regions. On construction it resumes interrupted downloads and deletions. */
 export class OfflineMapStore {
