@@ -15,7 +15,7 @@ interface BannerProps {
   action?: { label: string; onPress: () => void };
 }
 
-/** A notice that stays while its cause lasts. */
+/** A notice that stays while its cause lasts. Its whole surface is the target of `action`. */
 export function Banner({
   title,
   message,
@@ -24,40 +24,66 @@ export function Banner({
   action,
 }: BannerProps): ReactElement {
   const { colors } = useTheme();
+  const surfaceStyle = [
+    StyleSheet.absoluteFill,
+    { backgroundColor: colors.surface, borderRadius: RADIUS.surface },
+  ];
   return (
-    <View style={[styles.banner, { backgroundColor: colors.surface }]}>
-      <Icon name={icon} size={20} color={color} />
-      <View accessible role="alert" style={styles.texts}>
-        <Text variant="callout" style={styles.emphasis}>
-          {title}
-        </Text>
-        {message !== undefined && (
-          <Text variant="caption" color="secondaryText">
-            {message}
-          </Text>
-        )}
-      </View>
-      {action && (
-        <Touchable label={action.label} onPress={() => action.onPress()} style={styles.action}>
-          <Text variant="callout" color="accent" isCentered style={styles.emphasis}>
-            {action.label}
-          </Text>
-        </Touchable>
+    <View>
+      {action ? (
+        <Touchable
+          label={action.label}
+          accessibilityHint={title}
+          onPress={() => action.onPress()}
+          style={surfaceStyle}
+        />
+      ) : (
+        <View style={surfaceStyle} />
       )}
+      <View style={styles.content}>
+        <Icon name={icon} size={20} color={color} />
+        <View style={styles.body}>
+          <View accessible role="alert" style={styles.texts}>
+            <Text variant="callout" style={styles.emphasis}>
+              {title}
+            </Text>
+            {message !== undefined && (
+              <Text variant="caption" color="secondaryText">
+                {message}
+              </Text>
+            )}
+          </View>
+          {action && (
+            <Text aria-hidden variant="callout" color="accent" style={styles.emphasis}>
+              {action.label}
+            </Text>
+          )}
+        </View>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  banner: {
+  content: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
     minHeight: MIN_TARGET_SIZE,
     paddingHorizontal: SPACING.md,
-    borderRadius: RADIUS.surface,
+    paddingVertical: SPACING.sm,
+    pointerEvents: 'none',
   },
-  texts: { flex: 1, paddingVertical: SPACING.sm },
+  // The action wraps below the texts when both do not fit.
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+    rowGap: 2,
+  },
+  texts: { maxWidth: '100%' },
   emphasis: { fontWeight: '600' },
-  action: { justifyContent: 'center', maxWidth: '35%' },
 });

@@ -31,18 +31,22 @@ export function ListRow({
     <>
       {icon && <Icon name={icon} color={color ?? 'accent'} />}
       <View style={styles.texts}>
-        <Text color={color}>{title}</Text>
+        <View style={styles.titleLine}>
+          <Text color={color} style={styles.lineItem}>
+            {title}
+          </Text>
+          {value !== undefined && (
+            <Text color="secondaryText" style={styles.lineItem}>
+              {value}
+            </Text>
+          )}
+        </View>
         {subtitle !== undefined && (
           <Text variant="caption" color="secondaryText">
             {subtitle}
           </Text>
         )}
       </View>
-      {value !== undefined && (
-        <Text color="secondaryText" style={styles.value}>
-          {value}
-        </Text>
-      )}
       {onPress && !accessory && <Icon name="chevron-forward" size={18} color="secondaryText" />}
     </>
   );
@@ -77,7 +81,14 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
   },
   texts: { flex: 1, gap: 2 },
-  value: { maxWidth: '55%', textAlign: 'right' },
+  // The value wraps below the title when both do not fit.
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.md,
+  },
+  lineItem: { maxWidth: '100%' },
   accessory: {
     flexDirection: 'row',
     alignItems: 'center',

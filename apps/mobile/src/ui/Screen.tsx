@@ -45,13 +45,12 @@ export function Screen({
           <Text
             role="heading"
             variant={isTab ? 'title' : 'headline'}
-            numberOfLines={isTab ? 1 : 2}
-            adjustsFontSizeToFit={isTab}
-            style={styles.fill}
+            numberOfLines={2}
+            style={isTab ? styles.tabTitle : styles.fill}
           >
             {title}
           </Text>
-          {headerActions}
+          <View style={styles.actions}>{headerActions}</View>
         </View>
         {isScrollable ? (
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
@@ -74,7 +73,9 @@ const styles = StyleSheet.create({
     minHeight: 52,
     paddingHorizontal: SPACING.xs,
   },
-  tabHeader: { paddingLeft: SPACING.lg },
+  tabHeader: { paddingLeft: SPACING.lg, flexWrap: 'wrap', alignContent: 'center' },
+  tabTitle: { flexGrow: 1 },
+  actions: { flexDirection: 'row', alignItems: 'center' },
   content: { flexGrow: 1, gap: SPACING.lg, padding: SPACING.lg, paddingTop: SPACING.sm },
   footer: {
     gap: SPACING.sm,

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Figure } from './Figure';
-import { Text } from './Text';
+import { StatFigure } from './StatFigure';
 import { SPACING } from './theme';
 import { useTheme } from './ThemeContext';
 
@@ -11,23 +10,18 @@ export interface Stat {
   value: string;
 }
 
-/** Labelled figures in two columns. The accessible name of each is `label: value`. */
+/** Labelled figures in two columns. */
 export function StatGrid({ stats }: { stats: readonly Stat[] }): ReactElement {
   const { colors } = useTheme();
   return (
     <View style={styles.grid}>
       {stats.map(({ label, value }) => (
-        <View
+        <StatFigure
           key={label}
-          accessible
-          aria-label={`${label}: ${value}`}
+          label={label}
+          value={value}
           style={[styles.cell, { borderColor: colors.border }]}
-        >
-          <Text variant="caption" color="secondaryText">
-            {label}
-          </Text>
-          <Figure value={value} />
-        </View>
+        />
       ))}
     </View>
   );

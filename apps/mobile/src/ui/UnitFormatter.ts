@@ -4,7 +4,7 @@ import type { Units } from '../storage/Settings';
 export const NO_VALUE = '–';
 
 export const METERS_PER_FOOT = 0.3048;
-export const METERS_PER_MILE = 1609.344;
+const METERS_PER_MILE = 1609.344;
 
 interface LengthUnit {
   symbol: string;

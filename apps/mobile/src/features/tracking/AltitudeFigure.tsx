@@ -29,4 +29,4 @@ export const AltitudeFigure = observer(function AltitudeFigure(): ReactElement {
   );
 });
 
-const styles = StyleSheet.create({ figure: { flexGrow: 0.2, justifyContent: 'center' } });
+const styles = StyleSheet.create({ figure: { flexGrow: 1, maxWidth: '100%' } });

@@ -15,6 +15,7 @@ import { ConditionsLine } from '../safety/ConditionsLine';
 import { SafetyBanners } from '../safety/SafetyBanners';
 import { TeamSharingChip } from '../team/TeamSharingChip';
 import { AltitudeFigure } from './AltitudeFigure';
+import { IndoorStats } from './IndoorStats';
 import { TodayProfile } from './TodayProfile';
 import { TodayStats } from './TodayStats';
 import { TrackDetails } from './TrackDetails';
@@ -46,12 +47,15 @@ export const NowScreen = observer(function NowScreen(): ReactElement {
         )}
         <AccessBanner />
         <SafetyBanners />
-        <TeamSharingChip />
-        <NavigationCard />
         <View style={styles.figures}>
-          <AltitudeFigure />
+          <View style={styles.altitude}>
+            <AltitudeFigure />
+            <IndoorStats />
+          </View>
           <TodayProfile />
           <TodayStats />
+          <NavigationCard />
+          <TeamSharingChip />
           <View style={styles.details}>
             <View style={styles.detailLines}>
               <TrackDetails />
@@ -72,6 +76,13 @@ export const NowScreen = observer(function NowScreen(): ReactElement {
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: SPACING.sm, marginBottom: -SPACING.md },
   figures: { flexGrow: 1 },
+  altitude: {
+    flexGrow: 0.2,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+  },
   details: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACING.md },
   detailLines: { flex: 1, gap: 2 },
 });
