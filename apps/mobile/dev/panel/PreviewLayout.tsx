@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react-lite';
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 
@@ -11,6 +11,9 @@ import { PreviewBar } from './PreviewBar';
 import type { PreviewStore } from './PreviewStore';
 
 const PHONE_SIZE = { width: 390, height: 844 };
+
+/** Rendering `ExpoRoot` again remounts every screen. */
+const MemoizedAppRoot = memo(AppRoot);
 
 /** The control panel is beside the app in a wide window, and above it on request at phone size. */
 export const PreviewLayout = observer(function PreviewLayout({
@@ -41,7 +44,7 @@ export const PreviewLayout = observer(function PreviewLayout({
             </View>
           )}
           <View style={[styles.fill, borderStyle, isWide && styles.wideApp]}>
-            <AppRoot key={preview.launchCount} services={services} />
+            <MemoizedAppRoot key={preview.launchCount} services={services} />
           </View>
         </View>
       </ThemeContext>

@@ -6,6 +6,7 @@ import { UnitFormatter } from '../../src/ui/UnitFormatter';
 import { executeReplay } from '../executeReplay';
 import { launchChromium } from './launchChromium';
 import { openPreview } from './openPreview';
+import { pickFile, pressButton } from './previewActions';
 
 let browser;
 let page;
@@ -29,12 +30,6 @@ async function openDesktopPreview(route) {
 
 async function readPointCount() {
   return parseInt(await page.getByText(/^\d+ points/).textContent(), 10);
-}
-
-async function loadRecording(file) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Load recording' }).click();
-  await (await fileChooser).setFiles(file);
 }
 
 it('opens on a hike that is being recorded', async () => {
@@ -61,7 +56,7 @@ it('shows the totals of the replay command in History after loading a recording'
   const formatter = new UnitFormatter('metric', 'en-US');
   await openDesktopPreview('/history?scenario=rest');
 
-  await loadRecording(file);
+  await pickFile(page, 'Load recording', file);
 
   const row = page.getByRole('button', { name: /^Today, / });
   const rowLabel = await row.getAttribute('aria-label');
@@ -74,17 +69,21 @@ it('shows the totals of the replay command in History after loading a recording'
 it('names the malformed line of a recording', async () => {
   await openDesktopPreview('/?scenario=rest&speed=0');
 
-  await loadRecording({ name: 'walk.jsonl', mimeType: 'text/plain', buffer: Buffer.from('\n{') });
+  await pickFile(page, 'Load recording', {
+    name: 'walk.jsonl',
+    mimeType: 'text/plain',
+    buffer: Buffer.from('\n{'),
+  });
 
   expect(await page.getByRole('alert').textContent()).toContain('walk.jsonl:2:');
 });
 
 it('downloads the GPX file that the app shares', async () => {
   await openDesktopPreview('/history?scenario=stairs&speed=0');
-  await page.getByRole('button', { name: /^Today, / }).click();
+  await pressButton(page, /^Today, /);
 
   const download = page.waitForEvent('download');
-  await page.getByRole('button', { name: 'Export GPX' }).click();
+  await pressButton(page, 'Export GPX');
 
   expect(readFileSync(await (await download).path(), 'utf8')).toMatch(/<trkpt .*<\/gpx>/s);
 });

@@ -47,8 +47,3 @@ async function waitForLaunch(page: Page, route: string) {
   await page.goto(route, { timeout: LAUNCH_TIMEOUT_MS });
   await page.getByLabel('Preview controls').waitFor({ timeout: LAUNCH_TIMEOUT_MS });
 }
-
-/** Runs the simulation for `durationS` at once, whatever the playback speed. */
-export function advanceTime(page: Page, durationS: number) {
-  return page.evaluate((seconds) => globalThis.preview.phone.advanceTime(seconds), durationS);
-}
