@@ -59,6 +59,12 @@ export class FootprintRepository {
     );
   }
 
+  /** Oldest first. */
+  listDates(): string[] {
+    const sql = 'SELECT date FROM footprints ORDER BY date';
+    return this.database.getAllSync<{ date: string }>(sql, []).map(({ date }) => date);
+  }
+
   findById(id: string): Footprint | null {
     return this.selectFootprints('WHERE id = ?', [id])[0] ?? null;
   }

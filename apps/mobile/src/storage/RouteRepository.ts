@@ -27,21 +27,23 @@ export class RouteRepository {
     return row ? parseSegments(row.segmentsJson) : [];
   }
 
-  /**
-   * Inserts `route`, unless a route with the same identifier or the same points exists. Returns the
-   * identifier of the stored route.
-   */
-  mergeRoute(route: Route, segments: RouteSegments): string {
-    const segmentsJson = serializeSegments(segments);
+  /** Finds a stored route with the same identifier or the same points. */
+  findDuplicateId(route: Route, segments: RouteSegments): string | null {
     const [duplicate] = this.database.getAllSync<{ id: string }>(
       'SELECT id FROM routes WHERE id = ? OR (distanceM = ? AND segmentsJson = ?)',
-      [route.id, route.distanceM, segmentsJson],
+      [route.id, route.distanceM, serializeSegments(segments)],
     );
-    if (duplicate) return duplicate.id;
+    return duplicate?.id ?? null;
+  }
+
+  /** Inserts `route`, unless it has a duplicate. Returns the identifier of the stored route. */
+  mergeRoute(route: Route, segments: RouteSegments): string {
+    const duplicateId = this.findDuplicateId(route, segments);
+    if (duplicateId !== null) return duplicateId;
 
     this.database.runSync(createInsertSql('routes', [...SUMMARY_COLUMNS, 'segmentsJson']), [
       ...SUMMARY_COLUMNS.map((column) => route[column]),
-      segmentsJson,
+      serializeSegments(segments),
     ]);
     return route.id;
   }

@@ -6,6 +6,7 @@ import { JsonStateRepository } from './JsonStateRepository';
 import { MapRegionRepository } from './MapRegionRepository';
 import { NavigationRepository } from './NavigationRepository';
 import { prepareDatabase } from './prepareDatabase';
+import { RestoreStaging } from './RestoreStaging';
 import { RouteRepository } from './RouteRepository';
 import { SettingsRepository } from './SettingsRepository';
 import { WaypointRepository } from './WaypointRepository';
@@ -17,6 +18,7 @@ export interface Storage {
   history: HistoryRepository;
   mapRegions: MapRegionRepository;
   navigation: NavigationRepository;
+  restoreStaging: RestoreStaging;
   routes: RouteRepository;
   waypoints: WaypointRepository;
   settings: SettingsRepository;
@@ -32,6 +34,7 @@ export function openStorage(database: SqlDatabase, random: RandomSource): Storag
     history: new HistoryRepository(database),
     mapRegions: new MapRegionRepository(database),
     navigation: new NavigationRepository(database),
+    restoreStaging: new RestoreStaging(database),
     routes: new RouteRepository(database),
     waypoints: new WaypointRepository(database),
     settings: new SettingsRepository(database),

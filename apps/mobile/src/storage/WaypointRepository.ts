@@ -36,13 +36,18 @@ export class WaypointRepository {
     return this.database.getAllSync<Waypoint>(sql, []);
   }
 
-  /** Inserts `waypoint`, unless one with the same identifier, or name and position, exists. */
-  mergeWaypoint(waypoint: Waypoint): void {
+  /** Whether a stored waypoint has the same identifier, or the same name and position. */
+  hasDuplicate(waypoint: Waypoint): boolean {
     const duplicates = this.database.getAllSync(
       'SELECT id FROM waypoints WHERE id = ? OR (lat = ? AND lon = ? AND name = ?)',
       [waypoint.id, waypoint.lat, waypoint.lon, waypoint.name],
     );
-    if (duplicates.length > 0) return;
+    return duplicates.length > 0;
+  }
+
+  /** Inserts `waypoint`, unless it has a duplicate. */
+  mergeWaypoint(waypoint: Waypoint): void {
+    if (this.hasDuplicate(waypoint)) return;
     this.database.runSync(
       INSERT_SQL,
       COLUMNS.map((column) => waypoint[column]),

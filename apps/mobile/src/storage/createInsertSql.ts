@@ -1,5 +1,10 @@
 /** `tableName` and `columnNames` must be constants: they are not escaped. */
-export function createInsertSql(tableName: string, columnNames: readonly string[]): string {
-  const placeholders = columnNames.map(() => '?');
-  return `INSERT INTO ${tableName} (${columnNames.join()}) VALUES (${placeholders.join()})`;
+export function createInsertSql(
+  tableName: string,
+  columnNames: readonly string[],
+  rowCount: number = 1,
+): string {
+  const row = `(${columnNames.map(() => '?').join()})`;
+  const rows = Array<string>(rowCount).fill(row);
+  return `INSERT INTO ${tableName} (${columnNames.join()}) VALUES ${rows.join()}`;
 }

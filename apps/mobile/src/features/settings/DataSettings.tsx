@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 
@@ -27,6 +28,11 @@ export function DataSettings(): ReactElement {
   return (
     <>
       <Section title="Your data" footnote={PRIVACY_TEXT}>
+        <ListRow
+          title="Backup and restore"
+          icon="archive-outline"
+          onPress={() => router.push('/backup')}
+        />
         <ListRow
           title="Share diagnostics"
           subtitle="Errors and state changes, without positions or names"

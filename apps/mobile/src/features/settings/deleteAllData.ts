@@ -18,6 +18,8 @@ export async function deleteAllData(services: AppServices): Promise<void> {
 
   services.team.leaveRoom();
   services.gpxImport.resetImport();
+  services.backup.resetBackup();
+  services.restore.resetRestore();
   services.compass.clearTarget();
   await services.offlineMaps.deleteAllRegions();
   deleteAllRows(storage.database);

@@ -9,6 +9,7 @@ import { Banner } from '../../../ui/Banner';
 import { EmptyState } from '../../../ui/EmptyState';
 import { Text } from '../../../ui/Text';
 import { SPACING } from '../../../ui/theme';
+import { BackupReminder } from '../../backup/screens/BackupReminder';
 import type { HistoryListItem } from '../createListItems';
 import { DeleteFootprintDialog } from '../DeleteFootprintDialog';
 import { LONG_DAY_MINIMUM } from '../HistoryStore';
@@ -25,6 +26,7 @@ const ListHeader = observer(function ListHeader(): ReactElement | null {
   const ascent = formatter.formatAltitude(LONG_DAY_MINIMUM.ascentM);
   return (
     <View style={styles.header}>
+      <BackupReminder />
       {settings.values.hidesShortDays && (
         <Banner
           icon="funnel"

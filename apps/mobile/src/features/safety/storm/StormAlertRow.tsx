@@ -10,7 +10,7 @@ const TITLE = 'Storm alert';
 
 /** The switch in Settings. */
 export const StormAlertRow = observer(function StormAlertRow(): ReactElement {
-  const { access, platform, settings, stormAlert, toasts } = useServices();
+  const { access, settings, stormAlert } = useServices();
   const runAction = useRunAction();
   const { hasBarometer, locationAccess } = access.trackerCapabilities;
   if (!hasBarometer && !stormAlert.isEnabled) {
@@ -19,9 +19,7 @@ export const StormAlertRow = observer(function StormAlertRow(): ReactElement {
 
   async function setEnabled(isStormAlertEnabled: boolean): Promise<void> {
     settings.updateSettings({ isStormAlertEnabled });
-    if (isStormAlertEnabled && !(await platform.notifier.requestPermission())) {
-      toasts.showToast('Notifications are off, so storm warnings appear only in the app.');
-    }
+    if (isStormAlertEnabled) await stormAlert.requestNotifications();
   }
 
   return (

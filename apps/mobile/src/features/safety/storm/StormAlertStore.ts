@@ -21,7 +21,7 @@ const MAX_FIX_ERROR_M = 100;
 
 type StormAlertDependencies = Pick<
   CoreServices,
-  'access' | 'platform' | 'settings' | 'storage' | 'time' | 'tracking'
+  'access' | 'platform' | 'settings' | 'storage' | 'time' | 'toasts' | 'tracking'
 >;
 
 /** Watches the pressure while the phone stays at one position, and notifies of a rapid fall. */
@@ -70,6 +70,13 @@ export class StormAlertStore {
 
   get warning(): StormWarning | null {
     return getActiveWarning(this.state, this.dependencies.time.minuteStartMs);
+  }
+
+  /** Call it when the user has enabled the alert. */
+  async requestNotifications(): Promise<void> {
+    const { platform, toasts } = this.dependencies;
+    if (await platform.notifier.requestPermission()) return;
+    toasts.showToast('Notifications are off, so storm warnings appear only in the app.');
   }
 
   private handleEvent(event: TrackerEvent): void {
