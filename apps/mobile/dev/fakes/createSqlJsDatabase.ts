@@ -1,29 +1,33 @@
-import type { Database } from 'sql.js';
+import type { Database, Statement } from 'sql.js';
 
 import type { SqlDatabase, SqlValue } from '../../src/platform/database/SqlDatabase';
 import { runInTransaction } from './runInTransaction';
 
 /** Adapts sql.js, which is SQLite compiled to WebAssembly. */
 export function createSqlJsDatabase(database: Database): SqlDatabase {
+  const statementsBySql = new Map<string, Statement>();
+
   function execSync(sql: string): void {
     database.exec(sql);
   }
 
   function getAllSync<Row>(sql: string, parameters: SqlValue[]): Row[] {
-    const statement = database.prepare(sql, parameters);
+    const statement = statementsBySql.get(sql) ?? database.prepare(sql);
+    statementsBySql.set(sql, statement);
     try {
+      statement.bind(parameters);
       const rows: Row[] = [];
       while (statement.step()) rows.push(statement.getAsObject() as Row);
       return rows;
     } finally {
-      statement.free();
+      statement.reset();
     }
   }
 
   return {
     execSync,
     getAllSync,
-    runSync: (sql, parameters) => database.run(sql, parameters),
+    runSync: getAllSync,
     withTransactionSync: (task) => runInTransaction(execSync, task),
   };
 }
