@@ -2,8 +2,8 @@ import isMatch from 'lodash/isMatch';
 import { action, computed, makeObservable, observableStruct } from 'mobx';
 
 import type { CoreServices } from '../../CoreServices';
+import { runInTimeSlices } from '../../scheduling/runInTimeSlices';
 import type { DateConflict } from '../../storage/RestoreStaging';
-import { runInTimeSlices } from '../offline-maps/runInTimeSlices';
 import type { NavigationServices } from '../routes/createNavigationServices';
 import { commitRestore, type RestoreChoices } from './commitRestore';
 import { reportFailure } from './reportFailure';

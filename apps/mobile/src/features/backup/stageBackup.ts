@@ -4,9 +4,9 @@ import chunk from 'lodash/chunk';
 import isMatch from 'lodash/isMatch';
 
 import type { CoreServices } from '../../CoreServices';
+import type { InterruptibleTask } from '../../scheduling/runInTimeSlices';
 import type { FootprintRepository } from '../../storage/FootprintRepository';
 import type { Waypoint } from '../../storage/WaypointRepository';
-import type { InterruptibleTask } from '../offline-maps/runInTimeSlices';
 import type { Manifest, PortableSettings } from './format/backupFormat';
 import { type ArchivedFootprint, BackupReader } from './format/BackupReader';
 import { encodePoint } from './format/PointTuple';

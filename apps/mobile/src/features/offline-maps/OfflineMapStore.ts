@@ -3,16 +3,16 @@ import { action, computedStruct, makeObservable, observableRef } from 'mobx';
 
 import type { GeoBounds } from '../../platform/maps/GeoBounds';
 import type { PlatformServices } from '../../platform/PlatformServices';
+import { runInTimeSlices } from '../../scheduling/runInTimeSlices';
+import { waitForDelay } from '../../scheduling/waitForDelay';
 import type { MapRegion, MapRegionRepository } from '../../storage/MapRegionRepository';
 import { normalizeName } from '../../storage/normalizeName';
 import { DownloadQueue } from './download/DownloadQueue';
 import { estimateDownload, type DownloadEstimate } from './download/estimateDownload';
 import type { RetryTimer } from './download/TileClient';
 import { containsBounds } from './regionGeometry';
-import { runInTimeSlices } from './runInTimeSlices';
 import { deleteRegionFiles } from './tiles/deleteRegionFiles';
 import { TileDirectory } from './tiles/TileDirectory';
-import { waitForDelay } from './waitForDelay';
 
 const DEFAULT_REGION_NAME = 'Offline map';
 

@@ -1,6 +1,8 @@
 import type { GeoBounds } from '../../platform/maps/GeoBounds';
 import { RADIANS_PER_DEGREE } from '../../platform/maps/mercator';
 
+/** Added around a requested area, so that a wrong turn at its edge stays on the map. */
+export const DOWNLOAD_MARGIN_M = 1000;
 const METERS_PER_DEGREE = 111_195;
 
 export function containsBounds(outer: GeoBounds, inner: GeoBounds): boolean {

@@ -2,11 +2,11 @@ import type { ByteSource } from '@hiking/gpx';
 import type { RecordedPoint } from '@hiking/tracker';
 import * as v from 'valibot';
 
+import type { InterruptibleTask } from '../../../scheduling/runInTimeSlices';
 import type { Footprint } from '../../../storage/Footprint';
 import type { Route, RoutePoint, RouteSegments } from '../../../storage/Route';
 import type { Waypoint } from '../../../storage/WaypointRepository';
 import { createGpxFileName } from '../../export/createGpxFileName';
-import type { InterruptibleTask } from '../../offline-maps/runInTimeSlices';
 import { ArchiveError } from '../ArchiveError';
 import { readCentralDirectory, type ZipEntry } from '../zip/readCentralDirectory';
 import { readZipEntry } from '../zip/readZipEntry';

@@ -3,11 +3,11 @@ import * as v from 'valibot';
 
 import type { CoreServices } from '../../../CoreServices';
 import type { FileWriteHandle } from '../../../platform/files/FileSystem';
+import type { InterruptibleTask } from '../../../scheduling/runInTimeSlices';
 import type { Footprint, TrackPoint } from '../../../storage/Footprint';
 import type { Route, RouteSegments } from '../../../storage/Route';
 import { createGpxDocument } from '../../export/createGpxDocument';
 import { createGpxFileName } from '../../export/createGpxFileName';
-import type { InterruptibleTask } from '../../offline-maps/runInTimeSlices';
 import { ZipWriter } from '../zip/ZipWriter';
 import {
   BACKUP_FORMAT_NAME,

@@ -1,7 +1,7 @@
 import { type DeflateOptions, Zip, ZipDeflate } from 'fflate';
 
 import type { FileWriteHandle } from '../../../platform/files/FileSystem';
-import type { InterruptibleTask } from '../../offline-maps/runInTimeSlices';
+import type { InterruptibleTask } from '../../../scheduling/runInTimeSlices';
 import { assertWithinLimit } from './archiveLimits';
 
 const CHUNK_SIZE_BYTES = 16 * 1024;

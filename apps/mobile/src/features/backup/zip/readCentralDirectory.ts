@@ -1,6 +1,6 @@
 import type { ByteSource } from '@hiking/gpx';
 
-import type { InterruptibleTask } from '../../offline-maps/runInTimeSlices';
+import type { InterruptibleTask } from '../../../scheduling/runInTimeSlices';
 import { ArchiveError } from '../ArchiveError';
 import { assertWithinLimit } from './archiveLimits';
 import { readRecord, type ZipRecord } from './ZipRecord';

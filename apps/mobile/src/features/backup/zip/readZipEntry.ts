@@ -2,7 +2,7 @@ import type { ByteSource } from '@hiking/gpx';
 import { buf as updateCrc32 } from 'crc-32';
 import { UnzipInflate, UnzipPassThrough } from 'fflate';
 
-import type { InterruptibleTask } from '../../offline-maps/runInTimeSlices';
+import type { InterruptibleTask } from '../../../scheduling/runInTimeSlices';
 import { ArchiveError } from '../ArchiveError';
 import { assertWithinLimit } from './archiveLimits';
 import type { ZipEntry } from './readCentralDirectory';

@@ -1,5 +1,5 @@
 import type { RgbaImage } from '../../../platform/maps/TileServices';
-import type { InterruptibleTask } from '../runInTimeSlices';
+import type { InterruptibleTask } from '../../../scheduling/runInTimeSlices';
 import { wrapColumn, type TileId } from '../tiles/TileRange';
 
 /** Elevations at the vertices of a square grid whose outer vertices lie on a tile's edges. */

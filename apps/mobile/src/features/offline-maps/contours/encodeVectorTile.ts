@@ -1,6 +1,6 @@
 import { PbfWriter } from 'pbf';
 
-import type { InterruptibleTask } from '../runInTimeSlices';
+import type { InterruptibleTask } from '../../../scheduling/runInTimeSlices';
 
 /** Width and height of a tile in its own coordinates. */
 export const TILE_EXTENT = 4096;

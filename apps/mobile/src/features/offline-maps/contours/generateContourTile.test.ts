@@ -7,7 +7,7 @@ import {
   TERRAIN_IMAGE_SIZE,
   type Terrain,
 } from '../../../../test/tiles/createTerrainImage';
-import { runInTimeSlices } from '../runInTimeSlices';
+import { runInTimeSlices } from '../../../scheduling/runInTimeSlices';
 import { listRegionTiles } from '../tiles/listRegionTiles';
 import type { TileId } from '../tiles/TileRange';
 import type { ElevationImageLoader } from './ElevationGrid';

@@ -1,6 +1,6 @@
+import type { InterruptibleTask } from '../../../scheduling/runInTimeSlices';
 import type { Units } from '../../../storage/Settings';
 import { METERS_PER_FOOT } from '../../../ui/UnitFormatter';
-import type { InterruptibleTask } from '../runInTimeSlices';
 import type { TileId } from '../tiles/TileRange';
 import { readElevationGrid, type ElevationGrid, type ElevationImageLoader } from './ElevationGrid';
 import { encodeVectorTile, TILE_EXTENT, type ContourLayer } from './encodeVectorTile';

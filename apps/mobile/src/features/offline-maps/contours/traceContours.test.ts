@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { runInTimeSlices } from '../runInTimeSlices';
+import { runInTimeSlices } from '../../../scheduling/runInTimeSlices';
 import { traceContours } from './traceContours';
 
 const SIZE = 6;

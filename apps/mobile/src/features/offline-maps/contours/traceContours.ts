@@ -1,4 +1,4 @@
-import type { InterruptibleTask } from '../runInTimeSlices';
+import type { InterruptibleTask } from '../../../scheduling/runInTimeSlices';
 import type { ElevationGrid } from './ElevationGrid';
 
 export interface ContourLine {

@@ -1,8 +1,8 @@
 import type { FileSystem } from '../../../platform/files/FileSystem';
 import type { GeoBounds } from '../../../platform/maps/GeoBounds';
 import type { TileServices } from '../../../platform/maps/TileServices';
+import { runInTimeSlices, type InterruptibleTask } from '../../../scheduling/runInTimeSlices';
 import { generateContourTile } from '../contours/generateContourTile';
-import { runInTimeSlices, type InterruptibleTask } from '../runInTimeSlices';
 import { listRegionTiles } from '../tiles/listRegionTiles';
 import {
   GLYPH_RESOURCES,

@@ -11,13 +11,10 @@ import { Screen } from '../../../ui/Screen';
 import { Text } from '../../../ui/Text';
 import { TextField } from '../../../ui/TextField';
 import { useRunAction } from '../../../ui/useRunAction';
-import { padBounds } from '../regionGeometry';
+import { DOWNLOAD_MARGIN_M, padBounds } from '../regionGeometry';
 import { AreaSummary } from './AreaSummary';
 import { DownloadNotice } from './DownloadNotice';
 import { formatSize } from './formatSize';
-
-/** Keeps a wrong turn at the edge of the requested area on the map. */
-const MARGIN_M = 1000;
 
 function createDegreesSchema(maxDeg: number): v.GenericSchema<string, number> {
   return v.pipe(v.string(), v.toNumber(), v.minValue(-maxDeg), v.maxValue(maxDeg));
@@ -40,7 +37,7 @@ export function DownloadMapScreen(): ReactElement {
   if (!parameters.success) return <Redirect href="/offline-maps" />;
   return (
     <DownloadForm
-      bounds={padBounds(parameters.output, MARGIN_M)}
+      bounds={padBounds(parameters.output, DOWNLOAD_MARGIN_M)}
       suggestedName={parameters.output.name}
     />
   );

@@ -1,5 +1,5 @@
 import type { GeoBounds } from '../../../platform/maps/GeoBounds';
-import type { InterruptibleTask } from '../runInTimeSlices';
+import type { InterruptibleTask } from '../../../scheduling/runInTimeSlices';
 import { listRegionTiles } from './listRegionTiles';
 import { TILE_KINDS } from './MapResource';
 import type { TileDirectory } from './TileDirectory';

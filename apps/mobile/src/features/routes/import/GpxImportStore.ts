@@ -2,8 +2,8 @@ import { type ByteSource, GpxReadError, readGpxInSteps } from '@hiking/gpx';
 import { action, makeObservable, observableStruct } from 'mobx';
 
 import type { CoreServices } from '../../../CoreServices';
+import { type InterruptibleTask, runInTimeSlices } from '../../../scheduling/runInTimeSlices';
 import { UserFacingError } from '../../../ui/UserFacingError';
-import { type InterruptibleTask, runInTimeSlices } from '../../offline-maps/runInTimeSlices';
 import type { WaypointStore } from '../../waypoints/WaypointStore';
 import type { RouteStore } from '../RouteStore';
 import { describeImportError } from './describeImportError';

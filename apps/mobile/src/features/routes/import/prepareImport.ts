@@ -1,11 +1,11 @@
 import type { GpxContent } from '@hiking/gpx';
 
 import type { PlatformServices } from '../../../platform/PlatformServices';
+import type { InterruptibleTask } from '../../../scheduling/runInTimeSlices';
 import { normalizeName } from '../../../storage/normalizeName';
 import type { Route, RouteSegments } from '../../../storage/Route';
 import type { Waypoint } from '../../../storage/WaypointRepository';
 import { UserFacingError } from '../../../ui/UserFacingError';
-import type { InterruptibleTask } from '../../offline-maps/runInTimeSlices';
 import { DEFAULT_WAYPOINT_NAME } from '../../waypoints/WaypointStore';
 import { measureTotals } from '../geometry/measureRoute';
 
