@@ -36,7 +36,7 @@ export function groupSegments(
   let previousT = 0;
 
   for (const point of points) {
-    if (!group || point.segmentStartReason === 'vehicle' || point.t - previousT > GROUP_GAP_MS) {
+    if (!group || startsSegmentGroup(point, previousT)) {
       if (group) {
         group.totals = subtractTotals(point.cumulative, totalsBeforeGroup);
         totalsBeforeGroup = point.cumulative;
@@ -58,6 +58,14 @@ export function groupSegments(
     highestGroup.peakM = Math.max(highestGroup.peakM, footprint.peakM);
   }
   return groups;
+}
+
+/** Whether `point`, which follows a point at `previousT`, is the first of a new group. */
+export function startsSegmentGroup(
+  point: Pick<RecordedPoint, 't' | 'segmentStartReason'>,
+  previousT: number,
+): boolean {
+  return point.segmentStartReason === 'vehicle' || point.t - previousT > GROUP_GAP_MS;
 }
 
 function createGroup(firstPoint: GroupedPoint): SegmentGroup {

@@ -17,5 +17,5 @@ export {
   STATIONARY_TIMEOUT_RANGE_MIN,
 } from './ranges';
 export { addTotals, subtractTotals, ZERO_TOTALS } from './totals';
-export { groupSegments, type SegmentGroup } from './groupSegments';
+export { groupSegments, startsSegmentGroup, type SegmentGroup } from './groupSegments';
 export { createTracker } from './createTracker';
