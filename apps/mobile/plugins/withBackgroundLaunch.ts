@@ -2,8 +2,9 @@ import { type ConfigPlugin, withAppDelegate } from 'expo/config-plugins';
 
 const ANCHOR = '    reactNativeFactory = factory\n';
 
-// In a debug build, the development launcher decides which bundle starts. `isStarted` also reads as
-// false before the first unlock after a reboot, when the database could not be opened.
+// - In a debug build, the development launcher decides which bundle starts.
+// - `isStarted` reads as false before the first unlock after a reboot, when the database is unreadable.
+// - `RCTDevMenuConfiguration.default()` returns nil in a release build, which would crash Swift.
 const START_WITHOUT_SCENE = `
 #if !DEBUG
     DispatchQueue.main.asyncAfter(deadline: .now() + 1) {
@@ -12,7 +13,7 @@ const START_WITHOUT_SCENE = `
         factory.rootViewFactory.initializeReactHost(
           launchOptions: nil,
           bundleConfiguration: factory.bundleConfiguration,
-          devMenuConfiguration: RCTDevMenuConfiguration.default()
+          devMenuConfiguration: RCTDevMenuConfiguration()
         )
       }
     }
