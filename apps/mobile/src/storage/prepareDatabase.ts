@@ -11,7 +11,7 @@ function readVersion(database: SqlDatabase): number {
 /** Reads the schema and the root of every table, at a cost independent of the database's size. */
 function checkTablesReadable(database: SqlDatabase): void {
   for (const tableName of listTableNames(database)) {
-    database.getAllSync(`SELECT * FROM "${tableName}" LIMIT 1`, []);
+    database.getAllSync(`SELECT 1 FROM "${tableName}" NOT INDEXED LIMIT 1`, []);
   }
 }
 
