@@ -29,7 +29,7 @@ function excludeFromIosBackup(directoryUri: string, diagnostics: DiagnosticsLog)
   }
 }
 
-/** Call it while the bundle loads, because the sensor sources register background tasks. */
+/** Call it while the bundle loads, because the iOS sensor source defines a background task. */
 export function createDeviceServices(): PlatformServices {
   const systemServices = createDeviceSystemServices();
   const fileSystem = createDeviceFileSystem();

@@ -55,6 +55,7 @@ export class FakeAndroid extends FakeOperatingSystem {
   readonly hikingSensors: AndroidSensorsModule = {
     addListener: (eventName, listener) => this.addListener(eventName, listener),
     isActivityAvailable: () => this.access.motionPermission !== 'unavailable',
+    getUtcOffsetMin: () => this.utcOffsetMin,
     hasBackgroundLocationPermission: () => this.access.locationPermission === 'always',
     startEventDelivery: async () => {
       await this.waitForMainThread();
@@ -62,6 +63,12 @@ export class FakeAndroid extends FakeOperatingSystem {
       for (const event of this.pendingEvents.splice(0)) this.sendEvent(event);
       this.sendEvent({ type: 'serviceState', state: this.serviceState });
       if (this.latestActivity) this.sendEvent(this.latestActivity);
+    },
+    stopEventDelivery: async () => {
+      await this.waitForMainThread();
+      this.stopSampling();
+      this.recordingStatus = null;
+      this.requestServiceState('stopped');
     },
     setServiceState: async (state) => {
       await this.waitForMainThread();
@@ -92,9 +99,7 @@ export class FakeAndroid extends FakeOperatingSystem {
   override killProcess() {
     super.killProcess();
     this.isBundleLoaded = false;
-    this.isDeliveryStarted = false;
-    this.areTicksEnabled = false;
-    this.isGpsEnabled = false;
+    this.stopSampling();
     this.serviceState = 'stopped';
   }
 
@@ -136,6 +141,12 @@ export class FakeAndroid extends FakeOperatingSystem {
   /** A native function never sends an event before it has returned to JavaScript. */
   private waitForMainThread() {
     return Promise.resolve();
+  }
+
+  private stopSampling() {
+    this.isDeliveryStarted = false;
+    this.areTicksEnabled = false;
+    this.isGpsEnabled = false;
   }
 
   private handleActivityTransition(event: ActivityEvent) {

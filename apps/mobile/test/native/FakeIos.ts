@@ -35,6 +35,7 @@ export class FakeIos extends FakeOperatingSystem {
   readonly hikingSensors: IosSensorsModule = {
     addListener: (eventName, listener) => this.addListener(eventName, listener),
     isActivityAvailable: () => this.access.motionPermission !== 'unavailable',
+    getUtcOffsetMin: () => this.utcOffsetMin,
     excludeFromBackup: (directoryUri) => this.backupExclusions.push(directoryUri),
     setTicksEnabled: async (isEnabled) => {
       this.areTicksEnabled = isEnabled;

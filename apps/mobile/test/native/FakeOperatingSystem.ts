@@ -29,6 +29,7 @@ export abstract class FakeOperatingSystem {
   abstract readonly hikingSensors: object;
 
   access: DeviceAccessStatus;
+  utcOffsetMin = 120;
   readonly openedPrompts: string[] = [];
   readonly notifications = new FakeNotificationCenter();
   readonly appState = {

@@ -28,7 +28,6 @@ export function loadAdapters(system: FakeOperatingSystem) {
   system.startProcess();
   jest.doMock('expo', () => ({ requireNativeModule: () => system.hikingSensors }));
   jest.doMock('react-native', () => ({
-    AppRegistry: { registerHeadlessTask: () => {} },
     AppState: system.appState,
     Linking: linking,
     Platform: { OS: system.platform },

@@ -16,10 +16,7 @@ export function loadProductionBundle(system: FakeOperatingSystem, database: SqlD
     return { ...expo, requireNativeModule };
   });
   jest.doMock('expo-crypto', () => ({ randomUUID }));
-  jest.doMock('expo-localization', () => ({
-    getCalendars: () => [{ timeZone: 'Europe/Vienna' }],
-    getLocales: () => [{ languageTag: 'de-AT' }],
-  }));
+  jest.doMock('expo-localization', () => ({ getLocales: () => [{ languageTag: 'de-AT' }] }));
   jest.doMock('expo-network', () => ({
     addNetworkStateListener: () => {},
     getNetworkStateAsync: async () => ({ isInternetReachable: false }),

@@ -40,6 +40,16 @@ export function testBackgroundRecording(
     ]);
   });
 
+  it('uses the UTC offset of a time zone that the phone entered after the launch', async () => {
+    const system = new FakeSystem();
+    const { readFootprints } = await launchInBackground(system);
+
+    system.utcOffsetMin = -570;
+    await system.simulateLegs({ type: 'rest', durationS: 60 }, { type: 'walk', distanceM: 60 });
+
+    expect(readFootprints()).toMatchObject([{ date: '2026-06-14', utcOffsetMin: -570 }]);
+  });
+
   it('stores a walk without motion access', async () => {
     const system = new FakeSystem({ motionPermission: 'denied' });
     const { readFootprints } = await launchInBackground(system);

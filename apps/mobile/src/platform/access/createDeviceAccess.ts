@@ -2,7 +2,7 @@ import * as Location from 'expo-location';
 import { Barometer } from 'expo-sensors';
 import { Linking, Platform } from 'react-native';
 
-import { isActivityAvailable } from '../../../modules/hiking-sensors';
+import { requireSensorsModule } from '../../../modules/hiking-sensors';
 import type { Notifier } from '../notifications/Notifier';
 import type { DeviceAccess, DeviceAccessStatus } from './DeviceAccess';
 
@@ -28,6 +28,10 @@ export function createDeviceAccess(notifier: Notifier): DeviceAccess {
       }
     },
   };
+}
+
+function isActivityAvailable(): boolean {
+  return requireSensorsModule().isActivityAvailable();
 }
 
 async function getStatus(): Promise<DeviceAccessStatus> {

@@ -19,7 +19,7 @@ export class IosLocationTask {
     TaskManager.defineTask<{ locations?: Location.LocationObject[] }>(
       TASK_NAME,
       ({ data, error }) => {
-        if (error === null) {
+        if (!error) {
           onFixes(this.convertBatch(data.locations ?? []));
         } else if (error.code !== LOCATION_UNKNOWN_ERROR_CODE) {
           onError(new Error(`Core Location failed with code ${error.code}`));

@@ -94,6 +94,16 @@ describe('foreground service', () => {
     expect(android.serviceState).toBe('stopped');
   });
 
+  it('leaves no Paused notification after stop', async () => {
+    const { android, source } = await startAndroid(SAMPLING_MODES.paused);
+    source.setRecordingStatus(PAUSED_STATUS);
+
+    source.stop();
+    await android.simulateLegs({ type: 'rest', durationS: 1 });
+
+    expect(android.recordingStatus).toBeNull();
+  });
+
   it('starts when the app opens after Android has refused it in the background', async () => {
     const { android, errors, setSamplingMode } = await startAndroid(SAMPLING_MODES.resting);
     android.refusesBackgroundServiceStart = true;

@@ -1,10 +1,9 @@
-import { AppRegistry, AppState } from 'react-native';
+import { AppState } from 'react-native';
 
 import type { SamplingMode } from '@hiking/tracker';
 
 import {
   type AndroidEvent,
-  HEADLESS_TASK_NAME,
   requireAndroidSensorsModule,
   type ServiceState,
 } from '../../../modules/hiking-sensors';
@@ -24,8 +23,7 @@ const SENSORS_OFF: SamplingMode = { locationAccuracy: 'off', needsBackgroundExec
 
 /**
  * The native module activates its service on each activity change, and this source decides when the
- * service is no longer needed. Call this function while the bundle loads, because it registers the
- * service's headless task.
+ * service is no longer needed.
  */
 export function createAndroidSensorSource(notifier: Notifier): SensorSource {
   const nativeModule = requireAndroidSensorsModule();
@@ -39,25 +37,17 @@ export function createAndroidSensorSource(notifier: Notifier): SensorSource {
   let isRestingPressureEnabled = false;
   let idleTickCount = 0;
 
-  // JavaScript timers run in the background while the task is pending. The native module ends it.
-  AppRegistry.registerHeadlessTask(HEADLESS_TASK_NAME, () => () => new Promise(() => undefined));
-
   function reportError(error: unknown): void {
     errorListener?.(error);
   }
 
-  function isRecordingEnabled(): boolean {
-    return eventListener !== null && !isPaused;
-  }
-
   function getRequiredServiceState(): ServiceState {
     if (samplingMode.needsBackgroundExecution) return 'active';
-    return isRestingPressureEnabled && isRecordingEnabled() ? 'standby' : 'stopped';
+    return isRestingPressureEnabled && !isPaused ? 'standby' : 'stopped';
   }
 
   function updateSensors(): void {
-    const canSample = AppState.currentState === 'active' || serviceState === 'active';
-    const isSampling = canSample && eventListener !== null;
+    const isSampling = AppState.currentState === 'active' || serviceState === 'active';
     const isGpsEnabled = isSampling && samplingMode.locationAccuracy === 'high';
     nativeModule.setTicksEnabled(isSampling).catch(reportError);
     nativeModule.setGpsEnabled(isGpsEnabled).catch(reportError);
@@ -71,9 +61,8 @@ export function createAndroidSensorSource(notifier: Notifier): SensorSource {
       nativeModule.setServiceState('active').catch(reportError);
     }
     nativeModule.setActivityUpdatesEnabled(true).catch(reportError);
-    nativeModule.setAutomaticStartEnabled(isRecordingEnabled()).catch(reportError);
-    const canRecordInBackground =
-      isRecordingEnabled() && nativeModule.hasBackgroundLocationPermission();
+    nativeModule.setAutomaticStartEnabled(!isPaused).catch(reportError);
+    const canRecordInBackground = !isPaused && nativeModule.hasBackgroundLocationPermission();
     watchdog.setEnabled(requiredState === 'active' && canRecordInBackground);
     updateSensors();
   }
@@ -126,9 +115,8 @@ export function createAndroidSensorSource(notifier: Notifier): SensorSource {
       for (const subscription of subscriptions.splice(0)) subscription.remove();
       nativeModule.setActivityUpdatesEnabled(false).catch(reportError);
       nativeModule.setAutomaticStartEnabled(false).catch(reportError);
-      nativeModule.setServiceState('stopped').catch(reportError);
+      nativeModule.stopEventDelivery().catch(reportError);
       watchdog.setEnabled(false);
-      updateSensors();
     },
 
     setSamplingMode(newSamplingMode) {

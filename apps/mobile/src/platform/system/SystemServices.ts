@@ -10,7 +10,7 @@ export interface BuildConfiguration {
 export interface Clock {
   /** Unix time in ms. */
   getNowMs(): number;
-  /** IANA name, such as `Europe/Zurich`. */
+  /** An IANA name such as `Europe/Zurich`, or the current offset, such as `UTC+5:45`. */
   getTimeZone(): string;
 }
 

@@ -2,10 +2,11 @@ import { setStringAsync } from 'expo-clipboard';
 import Constants from 'expo-constants';
 import { getRandomValues, randomUUID } from 'expo-crypto';
 import { getDocumentAsync } from 'expo-document-picker';
-import { getCalendars } from 'expo-localization';
 import { shareAsync } from 'expo-sharing';
+import { FixedOffsetZone } from 'luxon';
 import { Share } from 'react-native';
 
+import { requireSensorsModule } from '../../../modules/hiking-sensors';
 import { createDeviceState } from './createDeviceState';
 import type { BuildConfiguration, PickedFile, SystemServices } from './SystemServices';
 
@@ -18,6 +19,14 @@ function readBuildConfiguration(): BuildConfiguration {
   };
 }
 
+/**
+ * Hermes caches the offset of `Date` for the lifetime of the process, and on iOS its `Intl` rejects
+ * some IANA names, such as `Asia/Kolkata`. A fixed offset from native code depends on neither.
+ */
+function getTimeZone(): string {
+  return FixedOffsetZone.instance(requireSensorsModule().getUtcOffsetMin()).name;
+}
+
 async function pickFile(): Promise<PickedFile | null> {
   // No type filter: many file providers report GPX as application/octet-stream.
   const { assets } = await getDocumentAsync({ copyToCacheDirectory: true });
@@ -27,11 +36,7 @@ async function pickFile(): Promise<PickedFile | null> {
 export function createDeviceSystemServices(): SystemServices {
   return {
     buildConfiguration: readBuildConfiguration(),
-    clock: {
-      getNowMs: () => Date.now(),
-      // Hermes caches the UTC offset, so the time zone comes from native code.
-      getTimeZone: () => getCalendars()[0].timeZone ?? 'UTC',
-    },
+    clock: { getNowMs: () => Date.now(), getTimeZone },
     deviceState: createDeviceState(),
     random: {
       createUuid: randomUUID,
