@@ -5,6 +5,7 @@ import type { RandomSource } from '../platform/system/SystemServices';
 import { createInsertSql } from './createInsertSql';
 import type { Footprint, TrackPoint } from './Footprint';
 import { normalizeName } from './normalizeName';
+import { saveGroupBoundary } from './saveGroupBoundary';
 import {
   convertPointToRow,
   convertRowToPoint,
@@ -36,6 +37,19 @@ const UPSERT_SUMMARY_SQL = `${createInsertSql('footprints', ['id', ...SUMMARY_CO
 
 const INSERT_POINT_SQL = createInsertSql('trackPoints', TRACK_POINT_COLUMNS);
 
+/** A group's totals are the difference between the totals at its end and at the previous end. */
+const HAS_LONG_GROUP_SQL = `EXISTS (
+  WITH groupEnds AS (
+    SELECT pointIndex, distanceM, ascentM FROM groupBoundaries WHERE footprintId = footprints.id
+    UNION ALL SELECT footprints.pointCount, footprints.distanceM, footprints.ascentM
+  ), groupTotals AS (
+    SELECT distanceM - lag(distanceM, 1, 0) OVER (ORDER BY pointIndex) AS distanceM,
+      ascentM - lag(ascentM, 1, 0) OVER (ORDER BY pointIndex) AS ascentM
+    FROM groupEnds
+  )
+  SELECT 1 FROM groupTotals WHERE distanceM >= ? OR ascentM >= ?
+)`;
+
 /** Footprints and their points. The caller opens the transaction around related writes. */
 export class FootprintRepository {
   constructor(
@@ -48,15 +62,16 @@ export class FootprintRepository {
     return this.selectFootprints('WHERE date < ? ORDER BY date DESC LIMIT ?', [beforeDate, limit]);
   }
 
-  /** Returns the summaries that reach either minimum, newest first. */
+  /** Returns the footprints in which one segment group reaches either minimum, newest first. */
   listLongFootprints(
     limit: number,
     minimum: Pick<Footprint, 'distanceM' | 'ascentM'>,
   ): Footprint[] {
-    return this.selectFootprints(
-      'WHERE distanceM >= ? OR ascentM >= ? ORDER BY date DESC LIMIT ?',
-      [minimum.distanceM, minimum.ascentM, limit],
-    );
+    return this.selectFootprints(`WHERE ${HAS_LONG_GROUP_SQL} ORDER BY date DESC LIMIT ?`, [
+      minimum.distanceM,
+      minimum.ascentM,
+      limit,
+    ]);
   }
 
   /** Oldest first. */
@@ -98,6 +113,7 @@ export class FootprintRepository {
       INSERT_POINT_SQL,
       TRACK_POINT_COLUMNS.map((column) => row[column]),
     );
+    saveGroupBoundary(this.database, footprintId, point);
   }
 
   shiftAltitudes(footprintId: string, firstPointIndex: number, deltaM: number): void {

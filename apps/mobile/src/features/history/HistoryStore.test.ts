@@ -1,7 +1,8 @@
 import { autorun } from 'mobx';
 
-import { storeEarlierTracks, storeTrack } from '../../../test/storeTrack';
+import { storeEarlierTracks, storeTrack, type TrackStep } from '../../../test/storeTrack';
 import { startTestPhone, type TestPhone } from '../../../test/TestPhone';
+import { deleteWalk } from './detail/deleteWalk';
 import type { HistoryStore } from './HistoryStore';
 
 let phone: TestPhone;
@@ -59,15 +60,44 @@ describe('the list', () => {
     expect(query).toHaveBeenCalledTimes(1);
     stopObserving();
   });
+});
 
-  it('hides a day that is neither long nor steep while the filter is on', () => {
-    storeTrack(phone, '2026-06-11', [{ northM: 5000 }]);
-    storeTrack(phone, '2026-06-12', [{ northM: 4900, climbM: 140 }]);
-    storeTrack(phone, '2026-06-13', [{ northM: 800, climbM: 150 }]);
+describe('the filter', () => {
+  const RIDE: TrackStep = { northM: 5000, durationMin: 8, segmentStartReason: 'vehicle' };
+  const LONG_GAP: TrackStep = { durationMin: 150, segmentStartReason: 'timeGap' };
+  const SHORT_GAP: TrackStep = { durationMin: 60, segmentStartReason: 'timeGap' };
+  const SHORT_WALK: TrackStep = { northM: 3000, climbM: 90 };
 
-    phone.services.settings.updateSettings({ hidesShortDays: true });
+  beforeEach(() => phone.services.settings.updateSettings({ hidesShortDays: true }));
 
-    expect(listDates()).toEqual(['2026-06-13', '2026-06-11']);
+  it.each([
+    ['one short walk', [{ northM: 4900, climbM: 140 }]],
+    ['four short walks', [SHORT_WALK, RIDE, SHORT_WALK, LONG_GAP, SHORT_WALK, RIDE, SHORT_WALK]],
+  ])('hides a day with %s', (_, steps) => {
+    storeTrack(phone, '2026-06-13', steps);
+
+    expect(listDates()).toEqual([]);
+  });
+
+  it.each([
+    ['a long walk', [{ northM: 5000 }]],
+    ['a steep walk', [{ northM: 800, climbM: 150 }]],
+    ['a long walk between short ones', [SHORT_WALK, RIDE, { northM: 5000 }, RIDE, SHORT_WALK]],
+    ['a long walk that has a break', [SHORT_WALK, SHORT_GAP, SHORT_WALK]],
+  ])('keeps a day with %s', (_, steps) => {
+    storeTrack(phone, '2026-06-12', [SHORT_WALK, RIDE, SHORT_WALK]);
+    storeTrack(phone, '2026-06-13', steps);
+    storeTrack(phone, '2026-06-14');
+
+    expect(listDates()).toEqual(['2026-06-13']);
+  });
+
+  it('hides a day after its long walk is deleted', () => {
+    const steps = [{ northM: 5000 }, RIDE, SHORT_WALK, RIDE, SHORT_WALK];
+
+    deleteWalk(phone.services, storeTrack(phone, '2026-06-13', steps), 0);
+
+    expect(listDates()).toEqual([]);
   });
 });
 

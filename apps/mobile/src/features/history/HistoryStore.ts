@@ -11,8 +11,8 @@ import { TripSelectionStore } from './trip/TripSelectionStore';
 
 const PAGE_SIZE = 40;
 
-/** A day below both values is short. */
-export const LONG_DAY_MINIMUM = { distanceM: 5000, ascentM: 150 };
+/** A walk below both values is short. */
+export const LONG_WALK_MINIMUM = { distanceM: 5000, ascentM: 150 };
 
 type HistoryDependencies = Pick<
   CoreServices,
@@ -67,7 +67,7 @@ export class HistoryStore {
         .flatMap(({ id }) => footprints.findById(id) ?? []);
     }
     return this.dependencies.settings.values.hidesShortDays
-      ? footprints.listLongFootprints(rowLimit, LONG_DAY_MINIMUM)
+      ? footprints.listLongFootprints(rowLimit, LONG_WALK_MINIMUM)
       : footprints.listFootprints(rowLimit);
   }
 

@@ -28,7 +28,7 @@ export const HistoryToolbar = observer(function HistoryToolbar(): ReactElement {
       />
       <IconButton
         icon={hidesShortDays ? 'funnel' : 'funnel-outline'}
-        label={hidesShortDays ? 'Show short days' : 'Hide short days'}
+        label={hidesShortDays ? 'Show all days' : 'Hide days with only short walks'}
         color={hidesShortDays ? 'accent' : 'text'}
         onPress={() => runAction(toggleFilter, 'Could not change the filter.')}
       />

@@ -22,8 +22,3 @@ export function listSummaryStats(
     { label: 'Duration', icon: 'time-outline', value: formatDuration(durationMs) },
   ];
 }
-
-/** The text that a screen reader speaks for `stats`. */
-export function describeStats(stats: readonly Stat[]): string {
-  return stats.map(({ label, value }) => `${label}: ${value}`).join(', ');
-}

@@ -41,6 +41,16 @@ export const CREATE_TRACKING_TABLES = `
     PRIMARY KEY (footprintId, pointIndex)
   ) STRICT, WITHOUT ROWID;
 
+  -- The first point of each segment group after the first, with the totals up to that point.
+  CREATE TABLE groupBoundaries (
+    footprintId TEXT NOT NULL,
+    pointIndex INTEGER NOT NULL,
+    distanceM REAL NOT NULL,
+    ascentM REAL NOT NULL,
+    PRIMARY KEY (footprintId, pointIndex),
+    FOREIGN KEY (footprintId, pointIndex) REFERENCES trackPoints ON DELETE CASCADE
+  ) STRICT, WITHOUT ROWID;
+
   CREATE TABLE trackerState (
     id INTEGER PRIMARY KEY CHECK (id = 1),
     json TEXT NOT NULL

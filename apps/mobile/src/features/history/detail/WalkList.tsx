@@ -7,13 +7,14 @@ import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../../ServicesContext';
 import type { Footprint } from '../../../storage/Footprint';
 import { ConfirmDialog } from '../../../ui/ConfirmDialog';
+import { describeStats } from '../../../ui/describeStats';
 import { IconButton } from '../../../ui/IconButton';
 import { Section } from '../../../ui/Section';
 import { Text } from '../../../ui/Text';
 import { SPACING } from '../../../ui/theme';
 import { useRunAction } from '../../../ui/useRunAction';
 import { formatTimeRange } from '../formatTimeRange';
-import { describeStats, listSummaryStats } from '../listSummaryStats';
+import { listSummaryStats } from '../listSummaryStats';
 import { StatLine } from '../StatLine';
 import { deleteWalk } from './deleteWalk';
 

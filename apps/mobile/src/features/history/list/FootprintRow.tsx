@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '../../../ServicesContext';
 import type { Footprint } from '../../../storage/Footprint';
+import { describeStats } from '../../../ui/describeStats';
 import { formatDate } from '../../../ui/formatTime';
 import { Icon } from '../../../ui/Icon';
 import { Text } from '../../../ui/Text';
@@ -12,7 +13,7 @@ import { SPACING } from '../../../ui/theme';
 import { useTheme } from '../../../ui/ThemeContext';
 import { useExportFootprints } from '../../export/useExportFootprints';
 import { formatTimeRange } from '../formatTimeRange';
-import { describeStats, listSummaryStats } from '../listSummaryStats';
+import { listSummaryStats } from '../listSummaryStats';
 import { StatLine } from '../StatLine';
 import { SwipeableRow, type RowAction } from './SwipeableRow';
 

@@ -12,7 +12,7 @@ import { SPACING } from '../../../ui/theme';
 import { BackupReminder } from '../../backup/screens/BackupReminder';
 import type { HistoryListItem } from '../createListItems';
 import { DeleteFootprintDialog } from '../DeleteFootprintDialog';
-import { LONG_DAY_MINIMUM } from '../HistoryStore';
+import { LONG_WALK_MINIMUM } from '../HistoryStore';
 import { formatMonth } from '../totals/formatPeriod';
 import { PeriodTotals } from '../totals/PeriodTotals';
 import { FootprintRow } from './FootprintRow';
@@ -22,16 +22,16 @@ const ListHeader = observer(function ListHeader(): ReactElement | null {
   if (history.searchText !== null) return null;
   const { formatter } = settings;
   const { lengthM, symbol } = formatter.longUnit;
-  const distance = `${formatter.formatNumber(LONG_DAY_MINIMUM.distanceM / lengthM)} ${symbol}`;
-  const ascent = formatter.formatAltitude(LONG_DAY_MINIMUM.ascentM);
+  const distance = `${formatter.formatNumber(LONG_WALK_MINIMUM.distanceM / lengthM)} ${symbol}`;
+  const ascent = formatter.formatAltitude(LONG_WALK_MINIMUM.ascentM);
   return (
     <View style={styles.header}>
       <BackupReminder />
       {settings.values.hidesShortDays && (
         <Banner
           icon="funnel"
-          title="Short days are hidden"
-          message={`Days under ${distance} with less than ${ascent} of ascent. Totals include them.`}
+          title="Days with only short walks are hidden"
+          message={`A short walk is under ${distance} and climbs less than ${ascent}. Totals include them.`}
         />
       )}
       {!history.trip.isActive && <PeriodTotals />}

@@ -4,10 +4,11 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useServices } from '../../../ServicesContext';
+import { describeStats } from '../../../ui/describeStats';
 import { Figure } from '../../../ui/Figure';
 import { formatDuration } from '../../../ui/formatTime';
 import { Text } from '../../../ui/Text';
-import { describeStats, type SummaryStat } from '../listSummaryStats';
+import type { SummaryStat } from '../listSummaryStats';
 import { StatLine } from '../StatLine';
 
 interface TotalsSummaryProps {
