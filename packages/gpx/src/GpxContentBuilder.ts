@@ -3,7 +3,7 @@ import { decodeXML } from 'entities/decode';
 import type { GpxContent, GpxPath } from './GpxContent';
 import type { GpxPoint } from './GpxDocument';
 import { GpxReadError } from './GpxReadError';
-import { parseCoordinate, parseDecimal, parseTime } from './parseValues';
+import { parseAltitude, parseCoordinate, parseTime } from './parseValues';
 
 /** Real files, extensions included, are about 8 elements deep. */
 const MAX_ELEMENT_DEPTH = 64;
@@ -68,7 +68,7 @@ export class GpxContentBuilder {
   closeElement(): void {
     const { element } = this;
     if (element.kind === 'ele') {
-      element.point.altM = parseDecimal(this.text);
+      element.point.altM = parseAltitude(this.text);
     } else if (element.kind === 'time') {
       element.point.t = parseTime(this.text.trim());
     } else if (element.kind === 'name') {

@@ -1,13 +1,22 @@
 import { GpxReadError } from './GpxReadError';
 
 const MAX_COORDINATE_DEG = { lat: 90, lon: 180 };
+/** Devices and terrain models write values such as -9999, -32768 and 1e25 for "unknown". */
+const MIN_ALTITUDE_M = -1000;
+const MAX_ALTITUDE_M = 20_000;
 const MAX_QUOTED_VALUE_LENGTH = 30;
 const TIME_WITHOUT_ZONE = /T[\d:.]+$/;
 
 /** Returns null for empty or non-numeric text, which devices write when they have no value. */
-export function parseDecimal(text: string): number | null {
+function parseDecimal(text: string): number | null {
   const value = Number(text);
   return Number.isFinite(value) && text.trim() !== '' ? value : null;
+}
+
+/** Returns null unless `text` is a possible altitude in meters. */
+export function parseAltitude(text: string): number | null {
+  const altM = parseDecimal(text);
+  return altM !== null && altM >= MIN_ALTITUDE_M && altM <= MAX_ALTITUDE_M ? altM : null;
 }
 
 export function parseCoordinate(attributes: Record<string, string>, name: 'lat' | 'lon'): number {

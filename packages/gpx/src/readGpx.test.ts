@@ -57,6 +57,10 @@ describe('content', () => {
     },
   );
 
+  it.each(['-9999', '-32768', '1.0e25'])('reads the sentinel %s as an unknown altitude', (text) => {
+    expect(readTrackPoint(`<ele>${text}</ele>`).altM).toBeNull();
+  });
+
   it.each(['2026-06-15T07:00:00', '2026-06-15T09:00:00+02:00'])(
     'reads the time %s as 07:00 UTC',
     (time) => {
