@@ -32,7 +32,7 @@ interface GuidedSample {
 }
 
 function listPathPoints(index: RouteIndex): PathPoint[] {
-  return index.route.vertices.map(({ lat, lon, altM }) => ({ lat, lon, altM: altM ?? 0 }));
+  return index.getVertices().map(({ lat, lon, altM }) => ({ lat, lon, altM: altM ?? 0 }));
 }
 
 function simulateGuidedWalk(

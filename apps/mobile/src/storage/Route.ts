@@ -20,16 +20,3 @@ export interface Route extends RouteTotals {
   name: string;
   importedAt: number;
 }
-
-type SerializedPoint = [lat: number, lon: number, altM: number | null];
-
-export function serializeSegments(segments: RouteSegments): string {
-  return JSON.stringify(
-    segments.map((points) => points.map(({ lat, lon, altM }): SerializedPoint => [lat, lon, altM])),
-  );
-}
-
-export function parseSegments(json: string): RouteSegments {
-  const segments = JSON.parse(json) as SerializedPoint[][];
-  return segments.map((points) => points.map(([lat, lon, altM]) => ({ lat, lon, altM })));
-}

@@ -1,6 +1,7 @@
 import type { SqlDatabase } from '../platform/database/SqlDatabase';
 import { createInsertSql } from './createInsertSql';
-import { parseSegments, type Route, type RouteSegments, serializeSegments } from './Route';
+import type { Route, RouteSegments } from './Route';
+import { decodeSegments, encodeSegments } from './RouteSegmentsBlob';
 
 const SUMMARY_COLUMNS: readonly (keyof Route)[] = [
   'id',
@@ -22,16 +23,16 @@ export class RouteRepository {
   }
 
   loadSegments(id: string): RouteSegments {
-    const sql = 'SELECT segmentsJson FROM routes WHERE id = ?';
-    const [row] = this.database.getAllSync<{ segmentsJson: string }>(sql, [id]);
-    return row ? parseSegments(row.segmentsJson) : [];
+    const sql = 'SELECT segments FROM routes WHERE id = ?';
+    const [row] = this.database.getAllSync<{ segments: Uint8Array }>(sql, [id]);
+    return row ? decodeSegments(row.segments) : [];
   }
 
   /** Finds a stored route with the same identifier or the same points. */
   findDuplicateId(route: Route, segments: RouteSegments): string | null {
     const [duplicate] = this.database.getAllSync<{ id: string }>(
-      'SELECT id FROM routes WHERE id = ? OR (distanceM = ? AND segmentsJson = ?)',
-      [route.id, route.distanceM, serializeSegments(segments)],
+      'SELECT id FROM routes WHERE id = ? OR (distanceM = ? AND segments = ?)',
+      [route.id, route.distanceM, encodeSegments(segments)],
     );
     return duplicate?.id ?? null;
   }
@@ -41,9 +42,9 @@ export class RouteRepository {
     const duplicateId = this.findDuplicateId(route, segments);
     if (duplicateId !== null) return duplicateId;
 
-    this.database.runSync(createInsertSql('routes', [...SUMMARY_COLUMNS, 'segmentsJson']), [
+    this.database.runSync(createInsertSql('routes', [...SUMMARY_COLUMNS, 'segments']), [
       ...SUMMARY_COLUMNS.map((column) => route[column]),
-      serializeSegments(segments),
+      encodeSegments(segments),
     ]);
     return route.id;
   }

@@ -2,19 +2,7 @@ import type { GpxDocument, GpxTrack } from '@hiking/gpx';
 
 import type { Footprint } from '../../storage/Footprint';
 import type { ExportPoint } from '../../storage/listExportPoints';
-
-function splitSegments(points: readonly ExportPoint[]): ExportPoint[][] {
-  const segments: ExportPoint[][] = [];
-  let segment: ExportPoint[] = [];
-  for (const point of points) {
-    if (point.segmentIndex !== segment[0]?.segmentIndex) {
-      segment = [];
-      segments.push(segment);
-    }
-    segment.push(point);
-  }
-  return segments;
-}
+import { splitSegments } from '../../storage/splitSegments';
 
 /**
  * Returns one track per footprint that has points, and one segment per `segmentIndex`.

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '../../ServicesContext';
+import { describeStats } from '../../ui/describeStats';
 import { Icon, type IconName } from '../../ui/Icon';
 import type { Stat } from '../../ui/StatGrid';
 import { Text } from '../../ui/Text';
@@ -62,10 +63,9 @@ interface CardProps {
 function Card({ href, icon, color, name, status, stats }: CardProps): ReactElement {
   useLivePosition();
   const { colors } = useTheme();
-  const spokenStats = stats.map(({ label, value }) => `${label}: ${value}`);
   return (
     <Touchable
-      label={[name, status, ...spokenStats].join(', ')}
+      label={[name, status, describeStats(stats)].join(', ')}
       onPress={() => router.push(href)}
       style={[styles.card, { backgroundColor: colors.surface }]}
     >

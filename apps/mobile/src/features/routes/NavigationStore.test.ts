@@ -1,11 +1,13 @@
 import { DEFAULT_START } from '@hiking/simulator';
 import { computeDistanceM } from '@hiking/tracker';
 
-import { createRoutePoints } from '../../../test/createRoutePoints';
+import { createDetailedRoute, createRoutePoints } from '../../../test/createRoutePoints';
+import { storeTrack } from '../../../test/storeTrack';
 import { startTestPhone } from '../../../test/TestPhone';
+import { deleteWalk } from '../history/detail/deleteWalk';
 
-const CLIMB = [createRoutePoints([0, 0], [0, 1000, 100])];
-const OUT_AND_BACK = [createRoutePoints([0, 0], [0, 300], [0, 0])];
+const CLIMB = [createDetailedRoute([0, 0], [0, 1000, 100])];
+const OUT_AND_BACK = [createDetailedRoute([0, 0], [0, 300], [0, 0])];
 
 const walkThrough = (...offsets) => ({
   type: 'path',
@@ -32,7 +34,7 @@ function listAlerts(phone) {
 
 describe('following', () => {
   it('counts down the distance and the ascent', async () => {
-    const phone = await startFollowing();
+    const phone = await startFollowing({ segments: [createRoutePoints([0, 0], [0, 1000, 100])] });
 
     phone.simulateLegs(walkThrough([0, 300, 30]));
 
@@ -114,6 +116,42 @@ describe('following', () => {
     routes.deleteRoute('a');
 
     expect(navigation.guidance).toBeNull();
+  });
+});
+
+describe('deleting recorded data', () => {
+  async function backtrackSecondWalk() {
+    const phone = await startTestPhone();
+    const ride = { northM: 5000, segmentStartReason: 'vehicle' } as const;
+    const footprint = storeTrack(phone, '2026-06-15', [{ northM: 50 }, ride, { northM: 50 }]);
+    phone.services.navigation.startBacktrack();
+    await phone.launchApp();
+    return { footprint, services: phone.services };
+  }
+
+  it('deletes the stored copy together with the footprint', async () => {
+    const { footprint, services } = await backtrackSecondWalk();
+    services.navigation.reverseDirection();
+
+    services.tracking.deleteFootprint(footprint);
+
+    expect(services.storage.navigation.hasFollowedRoute()).toBe(false);
+  });
+
+  it('stops following when the followed walk is deleted', async () => {
+    const { footprint, services } = await backtrackSecondWalk();
+
+    deleteWalk(services, footprint, 2);
+
+    expect(services.navigation.routePoints).toBeNull();
+  });
+
+  it('goes on following when another walk of the day is deleted', async () => {
+    const { footprint, services } = await backtrackSecondWalk();
+
+    deleteWalk(services, footprint, 0);
+
+    expect(services.navigation.routePoints).toHaveLength(2);
   });
 });
 

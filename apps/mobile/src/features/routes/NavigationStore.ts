@@ -2,12 +2,15 @@ import { type Fix, groupSegments, type Totals, ZERO_TOTALS } from '@hiking/track
 import { action, computed, makeObservable, observableRef, reaction } from 'mobx';
 
 import type { CoreServices } from '../../CoreServices';
-import type { FollowedRoute } from '../../storage/NavigationRepository';
+import type { RouteSource } from '../../storage/NavigationRepository';
+import type { RouteSegments } from '../../storage/Route';
+import { splitSegments } from '../../storage/splitSegments';
 import { UserFacingError } from '../../ui/UserFacingError';
 import type { CompassTarget } from '../compass/CompassStore';
 import type { WaypointStore } from '../waypoints/WaypointStore';
 import { PHASE_LABELS } from './describeGuidance';
-import { findBacktrackSegments } from './findBacktrackSegments';
+import { findBacktrackWalks } from './findBacktrackWalks';
+import { indexRoute } from './geometry/indexRoute';
 import { measureRoute, type RouteVertex } from './geometry/measureRoute';
 import { RouteIndex } from './geometry/RouteIndex';
 import { getCurrentFix } from './getCurrentFix';
@@ -33,7 +36,14 @@ interface NavigationDependencies extends Pick<
   waypoints: WaypointStore;
 }
 
-interface Session extends FollowedRoute {
+export interface RouteToFollow extends RouteSource {
+  segments: RouteSegments;
+  /** Whether the hiker walks from the last point of `segments` to the first. */
+  isReversed: boolean;
+}
+
+interface Session {
+  source: RouteSource;
   index: RouteIndex;
 }
 
@@ -57,28 +67,29 @@ export class NavigationStore {
     });
     this.reloadNavigation();
 
-    const { routes, tracking } = dependencies;
+    const { footprints, routes, storage, tracking } = dependencies;
     reaction(
       () => this.session && tracking.lastFix,
       () => this.processFix(getCurrentFix(dependencies)),
     );
-    // Deleting a route cascades to the followed route.
+    // Storage deletes the followed route together with its source.
     reaction(
-      () => Boolean(this.session?.routeId && !routes.findRoute(this.session.routeId)),
-      (isRouteDeleted) => {
-        if (isRouteDeleted) this.reloadNavigation();
+      () => this.session && [routes.routes, footprints.revision],
+      () => {
+        if (!storage.navigation.hasFollowedRoute()) this.reloadNavigation();
       },
     );
   }
 
   get routeName(): string | null {
     if (!this.session) return null;
-    return this.dependencies.routes.findRoute(this.session.routeId)?.name ?? this.session.name;
+    const { routeId, name } = this.session.source;
+    return this.dependencies.routes.findRoute(routeId)?.name ?? name;
   }
 
   /** The same array for as long as the route is followed in one direction. */
   get routePoints(): readonly RouteVertex[] | null {
-    return this.session?.index.route.vertices ?? null;
+    return this.session?.index.getVertices() ?? null;
   }
 
   get guidance(): Guidance | null {
@@ -118,34 +129,44 @@ export class NavigationStore {
    * Replaces the followed route and the target waypoint. Where the route passes the hiker more than
    * once, it is joined closest to `expectedFraction` of its length.
    */
-  followRoute(route: FollowedRoute, expectedFraction: number = 0): void {
+  followRoute(
+    { segments, isReversed, ...source }: RouteToFollow,
+    expectedFraction: number = 0,
+  ): void {
     const { storage, waypoints } = this.dependencies;
-    const measuredRoute = measureRoute(route.segments, route.isReversed);
+    const measuredRoute = measureRoute(segments, isReversed);
     if (measuredRoute.totals.distanceM === 0) {
       throw new UserFacingError('There is no track to follow yet.');
     }
-    const progress = createRouteProgress(expectedFraction * measuredRoute.totals.distanceM);
-    storage.navigation.saveFollowedRoute(route, JSON.stringify(progress));
+    const index = indexRoute(measuredRoute);
+    const progress = createRouteProgress(expectedFraction * index.totals.distanceM);
+    storage.navigation.saveFollowedRoute({
+      source,
+      packedRoute: index.packedRoute,
+      serializedState: JSON.stringify(progress),
+    });
     waypoints.reloadWaypoints();
-    this.session = { ...route, index: new RouteIndex(measuredRoute) };
+    this.session = { source, index };
     this.progress = progress;
     this.processFix(getCurrentFix(this.dependencies));
   }
 
   startBacktrack(): void {
-    const walkSegments = findBacktrackSegments(this.dependencies);
+    const walks = findBacktrackWalks(this.dependencies);
+    const segments = walks.flatMap((walk) => walk.segments);
     // The last saved point can be up to 50 m behind the hiker.
     const fix = getCurrentFix(this.dependencies);
-    const segments = [...walkSegments, fix ? [{ lat: fix.lat, lon: fix.lon, altM: null }] : []];
-    // Joining at the last pass skips a detour that has led back to the same place.
-    this.followRoute({ routeId: null, name: 'Backtrack', isReversed: true, segments }, 1);
+    if (fix) segments.push([{ lat: fix.lat, lon: fix.lon, altM: null }]);
+    // Joining at the last pass skips a detour that has led back to the same position.
+    this.followRoute({ routeId: null, name: 'Backtrack', walks, isReversed: true, segments }, 1);
   }
 
   reverseDirection(): void {
     if (!this.session) return;
     const { progressM } = this.progress;
-    const mirroredFraction = 1 - progressM / this.session.index.route.totals.distanceM;
-    const route = { ...this.session, isReversed: !this.session.isReversed };
+    const { source, index } = this.session;
+    const mirroredFraction = 1 - progressM / index.totals.distanceM;
+    const route = { ...source, segments: splitSegments(index.getVertices()), isReversed: true };
     this.followRoute(route, progressM < MIN_TURNAROUND_PROGRESS_M ? 0 : mirroredFraction);
   }
 
@@ -156,10 +177,7 @@ export class NavigationStore {
 
   reloadNavigation(): void {
     const stored = this.dependencies.storage.navigation.loadFollowedRoute();
-    this.session = stored && {
-      ...stored.route,
-      index: new RouteIndex(measureRoute(stored.route.segments, stored.route.isReversed)),
-    };
+    this.session = stored && { source: stored.source, index: new RouteIndex(stored.packedRoute) };
     this.progress = stored
       ? (JSON.parse(stored.serializedState) as RouteProgress)
       : createRouteProgress();

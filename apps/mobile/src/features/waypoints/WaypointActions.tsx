@@ -26,7 +26,7 @@ export function WaypointActions({ waypoint }: { waypoint: Waypoint }): ReactElem
   return (
     <>
       <Section footnote={sourceName === null ? undefined : `Imported from “${sourceName}”`}>
-        <ListRow icon="pencil-outline" title="Rename" onPress={() => setDialog('rename')} />
+        <ListRow icon="create-outline" title="Rename" onPress={() => setDialog('rename')} />
         <ListRow
           icon="share-outline"
           title="Export GPX"

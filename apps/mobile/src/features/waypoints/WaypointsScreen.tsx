@@ -23,7 +23,8 @@ export const WaypointsScreen = observer(function WaypointsScreen(): ReactElement
   useLivePosition();
   const { waypoints } = useServices();
   const runAction = useRunAction();
-  const exportButton = waypoints.waypoints.length > 0 && (
+  const isEmpty = waypoints.waypoints.length === 0;
+  const exportButton = !isEmpty && (
     <IconButton
       icon="share-outline"
       label="Export waypoints"
@@ -35,23 +36,24 @@ export const WaypointsScreen = observer(function WaypointsScreen(): ReactElement
   return (
     <Screen
       title="Waypoints"
-      isScrollable={false}
+      isScrollable={isEmpty}
       headerActions={exportButton}
       footer={<MarkPositionButton />}
     >
-      <FlashList
-        data={waypoints.waypoints}
-        keyExtractor={(waypoint) => waypoint.id}
-        renderItem={({ item }) => <WaypointRow waypoint={item} />}
-        maintainVisibleContentPosition={{ disabled: true }}
-        ListEmptyComponent={
-          <EmptyState
-            icon="location-outline"
-            title="No waypoints yet"
-            message="Mark the car, your camp or a water source to find it again. To mark another place, touch and hold the Map."
-          />
-        }
-      />
+      {isEmpty ? (
+        <EmptyState
+          icon="location-outline"
+          title="No waypoints yet"
+          message="Mark the car, your camp or a water source to find it again. To mark another place, touch and hold the Map."
+        />
+      ) : (
+        <FlashList
+          data={waypoints.waypoints}
+          keyExtractor={(waypoint) => waypoint.id}
+          renderItem={({ item }) => <WaypointRow waypoint={item} />}
+          maintainVisibleContentPosition={{ disabled: true }}
+        />
+      )}
     </Screen>
   );
 });

@@ -1,4 +1,5 @@
-import { computeDistanceM, type Position } from '@hiking/tracker';
+import { estimateDistanceM, type Position } from '@hiking/tracker';
+import { sort } from 'd3-array';
 
 import type { Waypoint } from '../../storage/WaypointRepository';
 
@@ -9,9 +10,5 @@ export function selectNearestWaypoints(
   maxCount: number,
 ): Waypoint[] {
   if (!origin || waypoints.length <= maxCount) return waypoints.slice(0, maxCount);
-  return waypoints
-    .map((waypoint) => ({ waypoint, distanceM: computeDistanceM(origin, waypoint) }))
-    .sort((first, second) => first.distanceM - second.distanceM)
-    .slice(0, maxCount)
-    .map(({ waypoint }) => waypoint);
+  return sort(waypoints, (waypoint) => estimateDistanceM(origin, waypoint)).slice(0, maxCount);
 }

@@ -1,5 +1,5 @@
 /**
- * A route is only ever read and written whole, so its points are one JSON value. That column comes
+ * A route is only ever read and written whole, so its points are one blob. That column comes
  * last, so that SQLite does not load it for a list of summaries.
  */
 export const CREATE_NAVIGATION_TABLES = `
@@ -10,7 +10,7 @@ export const CREATE_NAVIGATION_TABLES = `
     distanceM REAL NOT NULL,
     ascentM REAL,
     descentM REAL,
-    segmentsJson TEXT NOT NULL
+    segments BLOB NOT NULL
   ) STRICT;
 
   CREATE INDEX routesByDistance ON routes (distanceM);
@@ -36,8 +36,17 @@ export const CREATE_NAVIGATION_TABLES = `
     id INTEGER PRIMARY KEY CHECK (id = 1),
     routeId TEXT REFERENCES routes (id) ON DELETE CASCADE,
     name TEXT NOT NULL,
-    isReversed INTEGER NOT NULL,
-    segmentsJson TEXT NOT NULL
+    distanceM REAL NOT NULL,
+    ascentM REAL,
+    descentM REAL,
+    vertices BLOB NOT NULL,
+    tree BLOB NOT NULL
+  ) STRICT;
+
+  CREATE TABLE followedWalks (
+    followedRouteId INTEGER NOT NULL REFERENCES followedRoute (id) ON DELETE CASCADE,
+    footprintId TEXT NOT NULL,
+    startedAt REAL NOT NULL
   ) STRICT;
 
   CREATE TABLE navigationState (

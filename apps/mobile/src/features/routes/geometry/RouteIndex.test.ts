@@ -2,10 +2,10 @@ import { computeDistanceM } from '@hiking/tracker';
 import * as fc from 'fast-check';
 
 import { createRoutePoints } from '../../../../test/createRoutePoints';
+import { indexRoute } from './indexRoute';
 import { measureRoute } from './measureRoute';
-import { RouteIndex } from './RouteIndex';
 
-const createIndex = (...offsets) => new RouteIndex(measureRoute([createRoutePoints(...offsets)]));
+const createIndex = (...offsets) => indexRoute(measureRoute([createRoutePoints(...offsets)]));
 
 it('finds both passes of an out-and-back route', () => {
   const [position] = createRoutePoints([10, 300]);
@@ -24,11 +24,25 @@ it('finds one pass outside a corner', () => {
   expect(createIndex([0, 0], [0, 100], [100, 100]).findPasses(position, 50)).toHaveLength(1);
 });
 
+it('finds no pass inside a gap of the route', () => {
+  const segments = [createRoutePoints([0, 0], [0, 100]), createRoutePoints([0, 900], [0, 1000])];
+  const [position] = createRoutePoints([0, 500]);
+
+  expect(indexRoute(measureRoute(segments)).findPasses(position, 50)).toEqual([]);
+});
+
+it('returns the vertices that were indexed', () => {
+  const [first, second, third] = createRoutePoints([0, 0], [0, 100], [50, 100, 30]);
+  const route = measureRoute([[first, { ...second, altM: null }, third]]);
+
+  expect(indexRoute(route).getVertices()).toEqual(route.vertices);
+});
+
 it('interpolates a location across the antimeridian', () => {
   const points = [179.999, -179.997].map((lon) => ({ lat: -16.8, lon, altM: null }));
   const route = measureRoute([points]);
 
-  const { lon } = new RouteIndex(route).getLocationAt(route.totals.distanceM / 2);
+  const { lon } = indexRoute(route).getLocationAt(route.totals.distanceM / 2);
 
   expect(lon).toBeCloseTo(-179.999, 5);
 });

@@ -1,8 +1,7 @@
-import { computeDistanceM } from '@hiking/tracker';
+import { estimateDistanceM, type Position } from '@hiking/tracker';
 
 import type { RoutePoint, RouteSegments, RouteTotals } from '../../../storage/Route';
 import { ClimbCounter } from './ClimbCounter';
-import { computePlanarDistanceM, type PlanarPoint, projectPosition } from './projectPosition';
 
 /**
  * Closer points are skipped. They are mostly GPS noise recorded during rests, and without them the
@@ -15,54 +14,49 @@ const MIN_ALTITUDE_SPACING_M = 80;
 const MAX_JOINED_GAP_M = 200;
 
 /** `progressM`, `ascentM` and `descentM` are cumulative from the start of the route. */
-export interface RouteVertex extends RoutePoint {
-  /** Increments at each gap in the route. */
-  segmentIndex: number;
-  planar: PlanarPoint;
+export interface RouteLocation extends Position {
   progressM: number;
   ascentM: number;
   descentM: number;
+}
+
+export interface RouteVertex extends RoutePoint, RouteLocation {
+  /** Increments at each gap in the route. */
+  segmentIndex: number;
 }
 
 export interface MeasuredRoute {
   /** In walking order. */
   vertices: readonly RouteVertex[];
   totals: RouteTotals;
-  originLon: number;
 }
 
 export function measureRoute(segments: RouteSegments, isReversed: boolean = false): MeasuredRoute {
-  const originLon = getOriginLon(segments);
   const vertices: RouteVertex[] = [];
-  const orderedSegments = isReversed ? reverseSegments(segments) : segments;
-  const totals = visitVertices(orderedSegments, originLon, (vertex) => vertices.push(vertex));
-  return { vertices, totals, originLon };
+  const generator = generateVertices(isReversed ? reverseSegments(segments) : segments);
+  for (let step = generator.next(); ; step = generator.next()) {
+    if (step.done) return { vertices, totals: step.value };
+    vertices.push(step.value);
+  }
 }
 
-/** Returns the totals of `measureRoute` without holding the vertices in memory. */
-export function measureTotals(segments: RouteSegments): RouteTotals {
-  return visitVertices(segments, getOriginLon(segments));
-}
-
-function visitVertices(
+/** Yields the vertices of `measureRoute` one at a time, and returns its totals. */
+export function* generateVertices(
   segments: RouteSegments,
-  originLon: number,
-  onVertex?: (vertex: RouteVertex) => void,
-): RouteTotals {
+): Generator<RouteVertex, RouteTotals, void> {
   const climbs = new ClimbCounter();
   let progressM = 0;
   let lastAltitudeProgressM: number | null = null;
 
   for (const [segmentIndex, points] of joinSegments(segments).entries()) {
-    let previousPlanar: PlanarPoint | null = null;
+    let previousPoint: RoutePoint | null = null;
     climbs.startSeries();
     for (const point of points) {
-      const planar = projectPosition(point, originLon);
-      const lengthM = computePlanarDistanceM(previousPlanar ?? planar, planar);
+      const lengthM = estimateDistanceM(previousPoint ?? point, point);
       const isEndpoint = point === points[0] || point === points.at(-1);
       if (lengthM < MIN_VERTEX_SPACING_M && !isEndpoint) continue;
       progressM += lengthM;
-      previousPlanar = planar;
+      previousPoint = point;
 
       const { lat, lon, altM } = point;
       const altitudeSpacingM = progressM - (lastAltitudeProgressM ?? -Infinity);
@@ -71,17 +65,13 @@ function visitVertices(
         lastAltitudeProgressM = progressM;
       }
       const { ascentM, descentM } = climbs;
-      onVertex?.({ lat, lon, altM, segmentIndex, planar, progressM, ascentM, descentM });
+      yield { lat, lon, altM, segmentIndex, progressM, ascentM, descentM };
     }
   }
 
   return lastAltitudeProgressM === null
     ? { distanceM: progressM, ascentM: null, descentM: null }
     : { distanceM: progressM, ascentM: climbs.ascentM, descentM: climbs.descentM };
-}
-
-function getOriginLon(segments: RouteSegments): number {
-  return segments.find((points) => points.length > 0)?.[0]?.lon ?? 0;
 }
 
 function reverseSegments(segments: RouteSegments): RouteSegments {
@@ -96,7 +86,7 @@ function joinSegments(segments: RouteSegments): RouteSegments {
     const [firstPoint] = points;
     if (!firstPoint) continue;
     const lastPoint = run.at(-1);
-    const gapM = lastPoint ? computeDistanceM(lastPoint, firstPoint) : Infinity;
+    const gapM = lastPoint ? estimateDistanceM(lastPoint, firstPoint) : Infinity;
     if (gapM > MAX_JOINED_GAP_M) {
       run = [];
       runs.push(run);

@@ -22,10 +22,11 @@ export interface Guidance {
 
 export function computeGuidance(index: RouteIndex, progress: RouteProgress): Guidance {
   const { progressM, nearest, status } = progress;
-  const { distanceM, ascentM, descentM } = index.route.totals;
+  const { distanceM, ascentM, descentM } = index.totals;
   const location = index.getLocationAt(progressM);
+  const lookaheadM = LOOKAHEAD_DISTANCE_M + index.toleranceM;
   const targetProgressM =
-    status.phase === 'onRoute' ? progressM + LOOKAHEAD_DISTANCE_M : (nearest?.progressM ?? 0);
+    status.phase === 'onRoute' ? progressM + lookaheadM : (nearest?.progressM ?? 0);
   return {
     phase: hasArrived(index, progress) ? 'arrived' : status.phase,
     progressM,

@@ -21,13 +21,14 @@ export interface Hypothesis {
  * Performs one step of Viterbi map matching. The nearest point of a route is ambiguous wherever the
  * route passes twice. The correct pass is the one whose progress grows by the distance travelled.
  *
+ * @param uncertaintyM The accuracy of the fix plus the tolerance of the route.
  * @param travelledM The distance from the fix that produced `hypotheses`.
  * @returns One hypothesis per pass, most probable first.
  */
 export function matchFix(
   passes: readonly RouteProjection[],
   hypotheses: readonly Hypothesis[],
-  hAccM: number,
+  uncertaintyM: number,
   travelledM: number,
 ): Hypothesis[] {
   const offsetWeightM = Math.min(travelledM, MAX_OFFSET_WEIGHT_M);
@@ -37,7 +38,7 @@ export function matchFix(
         (previous) =>
           previous.cost + computeMismatchCost(progressM - previous.progressM - travelledM),
       );
-      const offsetCost = offsetWeightM * (offsetM / (ROUTE_ACCURACY_M + hAccM)) ** 2;
+      const offsetCost = offsetWeightM * (offsetM / (ROUTE_ACCURACY_M + uncertaintyM)) ** 2;
       return { progressM, cost: Math.min(...pathCosts) + offsetCost };
     })
     .sort((first, second) => first.cost - second.cost)

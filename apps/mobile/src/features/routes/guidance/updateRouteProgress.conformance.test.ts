@@ -1,14 +1,14 @@
 import { listExternalTracks, readExternalTrack } from '../../../../dev/node/readExternalTrack';
 import { simulateRouteWalk, simulateWrongTurn } from '../../../../dev/node/simulateRouteWalk';
+import { indexRoute } from '../geometry/indexRoute';
 import { measureRoute } from '../geometry/measureRoute';
-import { RouteIndex } from '../geometry/RouteIndex';
 
 describe.each(listExternalTracks())('a simulated walk along %s', (fileName) => {
   let index;
   let samples;
 
   beforeAll(() => {
-    index = new RouteIndex(measureRoute(readExternalTrack(fileName)));
+    index = indexRoute(measureRoute(readExternalTrack(fileName)));
     samples = simulateRouteWalk(index, 1);
   });
 

@@ -1,9 +1,9 @@
 import { generateEvents } from '@hiking/simulator';
 import { computeBearingDeg } from '@hiking/tracker';
 
-import { createRoutePoints } from '../../../../test/createRoutePoints';
+import { createDetailedRoute, createRoutePoints } from '../../../../test/createRoutePoints';
+import { indexRoute } from '../geometry/indexRoute';
 import { measureRoute } from '../geometry/measureRoute';
-import { RouteIndex } from '../geometry/RouteIndex';
 import { computeGuidance } from './computeGuidance';
 import { createRouteProgress, updateRouteProgress } from './updateRouteProgress';
 
@@ -16,8 +16,8 @@ const LOOP = [START, [0, 300], [300, 300], [300, 0], START];
 const walkThrough = (...offsets) => ({ type: 'path', points: createRoutePoints(...offsets) });
 
 /** Returns the guidance after each fix of a noisy walk. */
-function followRoute(routeOffsets, legs, startOffset = START) {
-  const index = new RouteIndex(measureRoute([createRoutePoints(...routeOffsets)]));
+function followPoints(points, legs, startOffset = START) {
+  const index = indexRoute(measureRoute([points]));
   const scenario = { start: createRoutePoints(startOffset)[0], legs };
   let progress = createRouteProgress();
   return [...generateEvents(scenario, { seed: 1, noise: GPS_NOISE })]
@@ -26,6 +26,10 @@ function followRoute(routeOffsets, legs, startOffset = START) {
       progress = updateRouteProgress(index, progress, fix);
       return { ...computeGuidance(index, progress), fix };
     });
+}
+
+function followRoute(routeOffsets, legs, startOffset = START) {
+  return followPoints(createDetailedRoute(...routeOffsets), legs, startOffset);
 }
 
 function findLargestJumpM(samples) {
@@ -122,4 +126,18 @@ it.each([
 
 it('stays arrived when the hiker walks on past the end', () => {
   expect(followRoute([START, [0, 300]], [walkThrough([0, 600])]).at(-1).phase).toBe('arrived');
+});
+
+describe('on a route with a point every 500 m', () => {
+  const SPARSE_POINTS = createRoutePoints(START, [0, 500], [0, 1000]);
+
+  it('stays on route where the trail bends 200 m away from the line', () => {
+    const samples = followPoints(SPARSE_POINTS, [walkThrough([200, 250], [0, 500])]);
+
+    expect(new Set(samples.map(({ phase }) => phase))).toEqual(new Set(['onRoute']));
+  });
+
+  it('is off route 700 m away from the line', () => {
+    expect(followPoints(SPARSE_POINTS, [walkThrough([700, 250])]).at(-1).phase).toBe('offRoute');
+  });
 });

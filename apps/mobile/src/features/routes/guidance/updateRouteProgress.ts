@@ -1,4 +1,4 @@
-import { computeDistanceM, type Fix, type Position } from '@hiking/tracker';
+import { estimateDistanceM, type Fix, type Position } from '@hiking/tracker';
 
 import type { RouteIndex, RouteProjection } from '../geometry/RouteIndex';
 import { type Hypothesis, matchFix } from './matchFix';
@@ -44,15 +44,17 @@ export function updateRouteProgress(
   progress: RouteProgress,
   fix: Pick<Fix, 't' | 'lat' | 'lon' | 'hAccM'>,
 ): RouteProgress {
-  const passes = index.findPasses(fix, SEARCH_RADIUS_M + fix.hAccM);
+  const uncertaintyM = fix.hAccM + index.toleranceM;
+  const passes = index.findPasses(fix, SEARCH_RADIUS_M + uncertaintyM);
   const nearest = passes[0] ?? index.findNearestProjection(fix);
-  const status = updateRouteStatus(progress.status, nearest.offsetM, fix);
-  if (isClearlyOffRoute(nearest.offsetM, fix.hAccM)) return { ...progress, nearest, status };
+  const excessOffsetM = nearest.offsetM - index.toleranceM;
+  const status = updateRouteStatus(progress.status, excessOffsetM, fix);
+  if (isClearlyOffRoute(excessOffsetM, fix.hAccM)) return { ...progress, nearest, status };
 
   const { step } = progress;
   const position = { lat: fix.lat, lon: fix.lon };
-  const travelledM = step.position ? computeDistanceM(step.position, position) : MIN_STEP_M;
-  const hypotheses = matchFix(passes, step.hypotheses, fix.hAccM, travelledM);
+  const travelledM = step.position ? estimateDistanceM(step.position, position) : MIN_STEP_M;
+  const hypotheses = matchFix(passes, step.hypotheses, uncertaintyM, travelledM);
   return {
     progressM: hypotheses[0]?.progressM ?? progress.progressM,
     nearest,
@@ -62,7 +64,7 @@ export function updateRouteProgress(
 }
 
 export function hasArrived(index: RouteIndex, { progressM, status }: RouteProgress): boolean {
-  const remainingDistanceM = index.route.totals.distanceM - progressM;
+  const remainingDistanceM = index.totals.distanceM - progressM;
   return status.phase !== 'approaching' && remainingDistanceM <= ARRIVAL_DISTANCE_M;
 }
 

@@ -26,6 +26,16 @@ it('is off route at 60 m with accurate fixes', () => {
   expect(getFinalPhase(createFixes(0), createFixes(60))).toBe('offRoute');
 });
 
+it('stays on route at 54 m with an accuracy of 5 m', () => {
+  expect(getFinalPhase(createFixes(0), createFixes(54))).toBe('onRoute');
+});
+
+it('is off route without delay after a gradual departure', () => {
+  const firstFixBeyondLimit = createFixes(56, { durationS: 1 });
+
+  expect(getFinalPhase(createFixes(0), createFixes(50), firstFixBeyondLimit)).toBe('offRoute');
+});
+
 it('is on route at 100 m with an accuracy of 65 m', () => {
   expect(getFinalPhase(createFixes(0), createFixes(100, { hAccM: 65 }))).toBe('onRoute');
 });

@@ -3,13 +3,15 @@ import type { Fix } from '@hiking/tracker';
 const OFF_ROUTE_DISTANCE_M = 50;
 /** Smaller than `OFF_ROUTE_DISTANCE_M`, so that walking along that limit raises one alert. */
 const ON_ROUTE_DISTANCE_M = 30;
+/** The confirmation period starts here, so that it has usually passed at `OFF_ROUTE_DISTANCE_M`. */
+const DEVIATION_DISTANCE_M = 40;
 /** Outlasts a short burst of reflected fixes. */
 const OFF_ROUTE_CONFIRMATION_MS = 8000;
 
 export interface RouteStatus {
   /** `approaching` lasts until the route is first reached. */
   phase: 'approaching' | 'onRoute' | 'offRoute';
-  /** The time of the first of the consecutive off-route fixes that await confirmation. */
+  /** The time of the first of the consecutive fixes clearly beyond `DEVIATION_DISTANCE_M`. */
   deviatedAt: number | null;
 }
 
@@ -20,7 +22,7 @@ export function isClearlyOffRoute(offsetM: number, hAccM: number): boolean {
   return offsetM - hAccM > OFF_ROUTE_DISTANCE_M;
 }
 
-/** `offsetM` is the distance between the fix and the route. */
+/** `offsetM` is the distance between the fix and the route, less the route's tolerance. */
 export function updateRouteStatus(
   status: RouteStatus,
   offsetM: number,
@@ -31,11 +33,11 @@ export function updateRouteStatus(
     const isClearlyOnRoute = offsetM <= ON_ROUTE_DISTANCE_M && hAccM <= OFF_ROUTE_DISTANCE_M;
     return isClearlyOnRoute ? { phase: 'onRoute', deviatedAt: null } : status;
   }
-  if (!isClearlyOffRoute(offsetM, hAccM)) return { phase: 'onRoute', deviatedAt: null };
+  if (offsetM - hAccM <= DEVIATION_DISTANCE_M) return { phase: 'onRoute', deviatedAt: null };
 
   // The minimum covers a clock that steps back.
   const deviatedAt = Math.min(status.deviatedAt ?? t, t);
-  return t - deviatedAt >= OFF_ROUTE_CONFIRMATION_MS
+  return isClearlyOffRoute(offsetM, hAccM) && t - deviatedAt >= OFF_ROUTE_CONFIRMATION_MS
     ? { phase: 'offRoute', deviatedAt: null }
     : { phase: 'onRoute', deviatedAt };
 }

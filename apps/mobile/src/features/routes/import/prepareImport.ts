@@ -3,14 +3,15 @@ import type { GpxContent } from '@hiking/gpx';
 import type { PlatformServices } from '../../../platform/PlatformServices';
 import type { InterruptibleTask } from '../../../scheduling/runInTimeSlices';
 import { normalizeName } from '../../../storage/normalizeName';
-import type { Route, RouteSegments } from '../../../storage/Route';
+import type { Route, RouteSegments, RouteTotals } from '../../../storage/Route';
 import type { Waypoint } from '../../../storage/WaypointRepository';
 import { UserFacingError } from '../../../ui/UserFacingError';
 import { DEFAULT_WAYPOINT_NAME } from '../../waypoints/WaypointStore';
-import { measureTotals } from '../geometry/measureRoute';
+import { generateVertices } from '../geometry/measureRoute';
 
 const MAX_ROUTE_COUNT = 1000;
 const MAX_WAYPOINT_COUNT = 10_000;
+const VERTICES_PER_STEP = 500;
 
 export interface PreparedImport {
   routes: { route: Route; segments: RouteSegments }[];
@@ -33,7 +34,7 @@ export function* prepareImport(
   const prepared: PreparedImport = { routes: [], waypoints: [] };
 
   for (const [index, path] of paths.entries()) {
-    const totals = measureTotals(path.segments);
+    const totals = yield* measureTotals(path.segments);
     if (totals.distanceM === 0) continue;
     const name = selectName(
       path.name,
@@ -41,7 +42,6 @@ export function* prepareImport(
     );
     const route = { id: random.createUuid(), name, importedAt, ...totals };
     prepared.routes.push({ route, segments: path.segments });
-    yield;
   }
   for (const waypoint of content.waypoints) {
     const name = selectName(waypoint.name, DEFAULT_WAYPOINT_NAME);
@@ -53,6 +53,16 @@ export function* prepareImport(
     throw new UserFacingError('This GPX file contains no route, track or waypoint.');
   }
   return prepared;
+}
+
+/** Returns the totals of `measureRoute`, without holding its vertices in memory. */
+function* measureTotals(segments: RouteSegments): InterruptibleTask<RouteTotals> {
+  const vertices = generateVertices(segments);
+  for (let vertexIndex = 0; ; vertexIndex++) {
+    if (vertexIndex % VERTICES_PER_STEP === 0) yield;
+    const step = vertices.next();
+    if (step.done) return step.value;
+  }
 }
 
 function selectName(name: string | null, fallbackName: string): string {

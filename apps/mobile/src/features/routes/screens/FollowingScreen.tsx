@@ -39,7 +39,7 @@ export const FollowingScreen = observer(function FollowingScreen(): ReactElement
     navigateBack();
   }
 
-  const { vertices } = session.index.route;
+  const vertices = session.index.getVertices();
   const isOffRoute = guidance.phase === 'offRoute';
   const doneStat = { label: 'Done', value: formatter.formatDistance(guidance.progressM) };
   const footer = (

@@ -1,66 +1,50 @@
-import { groupSegments } from '@hiking/tracker';
+import { maxIndex } from 'd3-array';
 import { useLocalSearchParams } from 'expo-router';
-import { observer } from 'mobx-react-lite';
 import { type ReactElement, useMemo, useState } from 'react';
 
-import type { CoreServices } from '../../../CoreServices';
 import { useServices } from '../../../ServicesContext';
-import type { RouteSegments } from '../../../storage/Route';
 import { ChipPicker } from '../../../ui/ChipPicker';
 import { EmptyState } from '../../../ui/EmptyState';
 import { formatClockTime, formatDate } from '../../../ui/formatTime';
 import { Screen } from '../../../ui/Screen';
-import { getWalkSegments } from '../getWalkSegments';
+import { listRecordedWalks } from '../listRecordedWalks';
 import { RoutePreview } from './RoutePreview';
 
-interface WalkOption {
-  value: number;
-  title: string;
-  subtitle: string;
-  routeName: string;
-  distanceM: number;
-  segments: RouteSegments;
-}
-
-function listWalkOptions(
-  { footprints, settings }: Pick<CoreServices, 'footprints' | 'settings'>,
-  footprintId: string,
-): WalkOption[] {
-  const footprint = footprints.findById(footprintId);
-  if (!footprint) return [];
-  const { formatter } = settings;
-  const points = footprints.getPoints(footprintId);
-  return groupSegments(footprint, points).map((walk, index) => ({
-    value: index,
-    title: formatClockTime(walk.startedAt, footprint.utcOffsetMin, formatter.locale),
-    subtitle: formatter.formatDistance(walk.totals.distanceM),
-    routeName: footprint.name ?? formatDate(footprint.date, formatter.locale),
-    distanceM: walk.totals.distanceM,
-    segments: getWalkSegments(points, walk),
-  }));
-}
-
-/** Offers one walk of a footprint as a route. The longest is selected, not the walk to the car. */
-export const FootprintRouteScreen = observer(function FootprintRouteScreen(): ReactElement {
+/**
+ * Offers one walk of a footprint as a route. The longest is selected, not the walk to the car. The
+ * screen is no observer, so that today's walk is not measured again for each new point.
+ */
+export function FootprintRouteScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const services = useServices();
-  const walks = useMemo(() => listWalkOptions(services, id), [services, id]);
-  const distancesM = walks.map(({ distanceM }) => distanceM);
-  const [walkIndex, setWalkIndex] = useState(distancesM.indexOf(Math.max(...distancesM)));
+  const { footprints, settings } = useServices();
+  const footprint = useMemo(() => footprints.findById(id), [footprints, id]);
+  const walks = useMemo(
+    () => (footprint ? listRecordedWalks(footprints, footprint) : []),
+    [footprints, footprint],
+  );
+  const [walkIndex, setWalkIndex] = useState(maxIndex(walks, ({ totals }) => totals.distanceM));
   const walk = walks[walkIndex];
 
-  if (!walk) {
+  if (!footprint || !walk) {
     return (
       <Screen title="Footprint">
         <EmptyState icon="footsteps-outline" title="This footprint has no track to follow." />
       </Screen>
     );
   }
+
+  const { formatter } = settings;
+  const name = footprint.name ?? formatDate(footprint.date, formatter.locale);
+  const options = walks.map(({ startedAt, totals }, index) => ({
+    value: index,
+    title: formatClockTime(startedAt, footprint.utcOffsetMin, formatter.locale),
+    subtitle: formatter.formatDistance(totals.distanceM),
+  }));
   return (
-    <RoutePreview routeId={null} name={walk.routeName} segments={walk.segments}>
+    <RoutePreview routeId={null} name={name} walks={[walk]} segments={walk.segments}>
       {walks.length > 1 && (
-        <ChipPicker label="Walk" options={walks} value={walkIndex} onChange={setWalkIndex} />
+        <ChipPicker label="Walk" options={options} value={walkIndex} onChange={setWalkIndex} />
       )}
     </RoutePreview>
   );
-});
+}

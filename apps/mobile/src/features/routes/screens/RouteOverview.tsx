@@ -1,13 +1,14 @@
 import { type ReactElement, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useServices } from '../../../ServicesContext';
 import { type Stat, StatGrid } from '../../../ui/StatGrid';
 import { Text } from '../../../ui/Text';
 import { DistanceChart } from '../../charts/DistanceChart';
 import type { MapMarker } from '../../map/MapMarker';
 import { TrackMap } from '../../map/TrackMap';
-import type { RouteVertex } from '../geometry/measureRoute';
-import type { RouteLocation } from '../geometry/RouteIndex';
+import { estimateToleranceM } from '../geometry/estimateToleranceM';
+import type { RouteLocation, RouteVertex } from '../geometry/measureRoute';
 
 interface RouteOverviewProps {
   vertices: readonly RouteVertex[];
@@ -18,8 +19,13 @@ interface RouteOverviewProps {
 
 /** A route's map, figures and elevation profile. */
 export function RouteOverview({ vertices, stats, location }: RouteOverviewProps): ReactElement {
+  const { formatter } = useServices().settings;
+  const toleranceM = estimateToleranceM(vertices.at(-1)?.progressM ?? 0, vertices.length);
   const samples = useMemo(
-    () => vertices.flatMap(({ altM, progressM }) => (altM === null ? [] : { x: progressM, altM })),
+    () =>
+      vertices.flatMap(({ altM, progressM, segmentIndex }) =>
+        altM === null ? [] : { x: progressM, altM, segmentIndex },
+      ),
     [vertices],
   );
   const markers = [
@@ -36,6 +42,12 @@ export function RouteOverview({ vertices, stats, location }: RouteOverviewProps)
       ) : (
         <Text variant="callout" color="secondaryText">
           This route has no altitudes, so the times leave out its climbs.
+        </Text>
+      )}
+      {toleranceM > 0 && (
+        <Text variant="callout" color="secondaryText">
+          This route has few points, so the real trail is longer. The off-route alert allows{' '}
+          {formatter.formatDistance(toleranceM)} more for its bends.
         </Text>
       )}
     </>

@@ -3,7 +3,6 @@ import { observer } from 'mobx-react-lite';
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 
 import { useServices } from '../../../ServicesContext';
-import type { FollowedRoute } from '../../../storage/NavigationRepository';
 import { Button } from '../../../ui/Button';
 import { formatDuration } from '../../../ui/formatTime';
 import { Screen } from '../../../ui/Screen';
@@ -11,11 +10,12 @@ import { Section } from '../../../ui/Section';
 import { SwitchRow } from '../../../ui/SwitchRow';
 import { measureRoute } from '../geometry/measureRoute';
 import { estimateWalkingTimeMs } from '../guidance/estimateWalkingTimeMs';
+import type { RouteToFollow } from '../NavigationStore';
 import { useStartFollowing } from '../useStartFollowing';
 import { DownloadMapRow } from './DownloadMapRow';
 import { RouteOverview } from './RouteOverview';
 
-interface RoutePreviewProps extends Omit<FollowedRoute, 'isReversed'> {
+interface RoutePreviewProps extends Omit<RouteToFollow, 'isReversed'> {
   headerActions?: ReactNode;
   /** Shown above the map. */
   children?: ReactNode;

@@ -35,7 +35,7 @@ export const RouteScreen = observer(function RouteScreen(): ReactElement {
 
   const headerActions = (
     <>
-      <IconButton icon="pencil-outline" label="Rename" onPress={() => setDialog('rename')} />
+      <IconButton icon="create-outline" label="Rename" onPress={() => setDialog('rename')} />
       <IconButton icon="trash-outline" label="Delete route" onPress={() => setDialog('delete')} />
     </>
   );

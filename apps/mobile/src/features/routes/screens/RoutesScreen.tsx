@@ -89,15 +89,20 @@ const RouteRow = observer(function RouteRow({ route }: { route: Route }): ReactE
   const { formatter } = useServices().settings;
   const ascent = route.ascentM === null ? '' : ` · ${formatter.formatAltitude(route.ascentM)} up`;
   return (
-    <ListRow
-      icon="trail-sign-outline"
-      title={route.name}
-      subtitle={formatter.formatDistance(route.distanceM) + ascent}
-      onPress={() => router.push(`/routes/${route.id}`)}
-    />
+    <View style={styles.route}>
+      <Section>
+        <ListRow
+          icon="trail-sign-outline"
+          title={route.name}
+          subtitle={formatter.formatDistance(route.distanceM) + ascent}
+          onPress={() => router.push(`/routes/${route.id}`)}
+        />
+      </Section>
+    </View>
   );
 });
 
 const styles = StyleSheet.create({
-  shortcuts: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+  shortcuts: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xl },
+  route: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
 });

@@ -1,6 +1,7 @@
 import { formatGpx } from '@hiking/gpx';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { getTileUrls } from '../../../../dev/tiles/getTileUrls';
 import { createRoutePoints } from '../../../../test/createRoutePoints';
 import { openTab, pressButton, renderApp, typeText } from '../../../../test/renderApp';
 import { startTestPhone } from '../../../../test/TestPhone';
@@ -36,6 +37,20 @@ it('shows the remaining distance, ascent and arrival time of a followed route on
   expect(
     screen.getByLabelText(/^Ridge, On route, To go: 1.80 km, To climb: 360 m, Arrival: 9:[45]\d/),
   ).toBeOnTheScreen();
+});
+
+it('starts the download of the map for a route with one tap', async () => {
+  phone.platform.buildConfiguration.tileUrls = getTileUrls('http://127.0.0.1');
+  phone.platform.deviceState.updateState({ isOnline: false });
+  await importText(GPX);
+  await pressButton('Open');
+
+  await fireEvent.press(
+    screen.getByRole('button', { name: 'Download map', value: { text: /\d MB/ } }),
+  );
+
+  expect(phone.services.offlineMaps.regions).toMatchObject([{ name: 'Ridge' }]);
+  expect(screen.getByText('Waiting for a connection')).toBeOnTheScreen();
 });
 
 it('names the cause of a failed import', async () => {
