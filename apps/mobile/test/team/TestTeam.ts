@@ -9,7 +9,7 @@ export const ROOM_CODE = 'ABC234';
 const ONE_SAMPLE = { type: 'rest', durationS: 1e-9 } as const;
 
 /** Phones that share a relay and advance in time together. Requires Jest's fake timers. */
-export class TestTeam {
+class TestTeam {
   private readonly phones: TestPhone[] = [];
 
   constructor(private readonly backend: RelayBackend) {}

@@ -31,7 +31,7 @@ export class TeamSession {
   private readonly publisher: PositionPublisher;
   private readonly announcer: TeamAnnouncer;
   /** A fix from long before the join can be the user's home, so it is never shared. */
-  private readonly excludedFix: Fix | null;
+  private readonly excludedFixTime: number | null;
   private firstConnectedAt = Infinity;
 
   constructor(
@@ -41,8 +41,8 @@ export class TeamSession {
     readonly identity: MemberIdentity,
   ) {
     const { lastFix } = dependencies.tracking;
-    this.excludedFix =
-      lastFix && this.getFixAgeMs(lastFix) > STALE_POSITION_AGE_MS ? lastFix : null;
+    this.excludedFixTime =
+      lastFix && this.getFixAgeMs(lastFix) > STALE_POSITION_AGE_MS ? lastFix.t : null;
     this.clock = new SessionClock(dependencies.platform.clock);
     this.publisher = new PositionPublisher(relay, this.clock, () => this.ownPosition);
     this.announcer = new TeamAnnouncer(dependencies);
@@ -60,7 +60,7 @@ export class TeamSession {
   /** The position that the others receive. It has passed the tracker's fix validation. */
   get ownPosition(): (SharedPosition & { fixAgeMs: number }) | null {
     const { lastFix, altM } = this.dependencies.tracking.snapshot;
-    if (!lastFix || lastFix === this.excludedFix) return null;
+    if (!lastFix || lastFix.t === this.excludedFixTime) return null;
     const { lat, lon, t, hAccM } = lastFix;
     return { lat, lon, altM, t, hAccM, fixAgeMs: this.getFixAgeMs(lastFix) };
   }

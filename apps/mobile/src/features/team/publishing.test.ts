@@ -77,6 +77,19 @@ it('does not publish a fix from long before the join', async () => {
   expect(getPositions()).toEqual([null, null]);
 });
 
+it('does not publish an old fix after the tracker is restored from the database', async () => {
+  const phone = await startTestPhone();
+  phone.simulateLegs({ type: 'walk', distanceM: 60 });
+  phone.advanceClock(3_600_000);
+  const { getPositions } = joinAndSpy(phone);
+
+  phone.services.tracking.reloadRecorder();
+  phone.advanceClock(10_000);
+
+  expect(phone.services.tracking.lastFix).not.toBeNull();
+  expect(getPositions()).toEqual([null, null]);
+});
+
 it('keeps publishing every 10 s after the clock steps back', async () => {
   const { phone, publish } = await startSharing();
 
