@@ -50,6 +50,8 @@ export function replayRecording(
     recorder.processEvent(event);
     if (event.type === 'tick' && ++tickCount % TICKS_PER_SNAPSHOT === 0) takeSnapshot();
   }
+  // Like opening the app, a configuration event stores the movement since the last point.
+  recorder.processEvent({ type: 'configuration', t: nowMs, configuration: {} });
   if (snapshots.at(-1)?.t !== nowMs) takeSnapshot();
 
   const footprints = storage.footprints

@@ -55,6 +55,12 @@ it('prints the stored footprint with its points as JSON', async () => {
   ]);
 });
 
+it('counts the movement after the last point of a recording that ends mid-walk', async () => {
+  const { footprints } = await replayToJson(simulateWalk({ distanceM: 70 }));
+
+  expect(footprints[0].distanceM).toBeGreaterThan(65);
+});
+
 it.each([
   [12, [5000, 10_000, 12_000]],
   [10, [5000, 10_000]],

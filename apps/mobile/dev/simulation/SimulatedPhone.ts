@@ -92,5 +92,7 @@ export class SimulatedPhone {
       this.services.tracking.processEvents([event]);
       if (event.type === 'tick') yield;
     }
+    // A configuration event stores the movement since the last point.
+    this.services.tracking.configureTracker({});
   }
 }
