@@ -56,6 +56,12 @@ export function modifyEvents(events, type, getChanges) {
   );
 }
 
+export function thinFixes(events, intervalS) {
+  return events.filter(
+    (event) => event.type !== 'location' || getElapsedS(event) % intervalS === 0,
+  );
+}
+
 export function addPressure(events, getOffsetHPa) {
   return modifyEvents(events, 'pressure', (elapsedS, { pressureHPa }) => ({
     pressureHPa: pressureHPa + getOffsetHPa(elapsedS),

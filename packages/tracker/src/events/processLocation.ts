@@ -37,7 +37,8 @@ export function processLocation(
   if (hAccM > USABLE_H_ACC_M) return null;
 
   if (isDisconnected(state.path, fix)) restartPath(state);
-  detectMotion(state, fix);
+  const estimatedSpeedMps = estimateSpeedMps(state.speed, fix);
+  detectMotion(state, fix, estimatedSpeedMps);
   const gpsAltitude = parseGpsAltitude(event, fix.measuredAt);
   const isIndoors = state.signal.loss?.isOutdoors === false;
   const change = gpsAltitude
@@ -46,7 +47,7 @@ export function processLocation(
   applyAltitudeChange(context, change);
   return {
     measuredAt: fix.measuredAt,
-    distanceM: extendPath(state.path, fix),
+    distanceM: extendPath(state.path, fix, estimatedSpeedMps),
     climbM: change.climbM,
     floorChange: 0,
   };
@@ -58,9 +59,8 @@ function restartPath(state: TrackerState): void {
   endSegment(state.recorder, 'positionJump');
 }
 
-function detectMotion(state: TrackerState, fix: MeasuredFix): void {
+function detectMotion(state: TrackerState, fix: MeasuredFix, speedMps: number): void {
   const { activity, vehicle } = state;
-  const speedMps = estimateSpeedMps(state.speed, fix);
   detectVehicleFromSpeed(vehicle, activity, speedMps, fix.measuredAt);
   if (detectHorizontalMotion(state.motion, fix, speedMps) && activity === 'unknown') {
     state.lastMotionAt = state.clock.now;

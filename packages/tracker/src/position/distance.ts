@@ -1,15 +1,24 @@
 import { SECOND_MS } from '../durations';
 import { estimateDistanceM } from '../geodesy';
-import type { MeasuredFix } from './MeasuredFix';
+import { clampToRange, type NumberRange } from '../ranges';
+import { createJitterFilter, filterJitter, getJitterM, type JitterFilter } from './jitterFilter';
+import { GOOD_H_ACC_M, type MeasuredFix } from './MeasuredFix';
 import { advanceOdometer, createOdometer, type Odometer } from './odometer';
 
 /** A slower displacement is drift of the position error. */
 const MIN_SPEED_MPS = 0.15;
 /** Applies while the receiver reports standstill, which some also do during a slow walk. */
 const MIN_CONTRADICTED_SPEED_MPS = 0.3;
+/** A detour is a turn when it exceeds this multiple of the jitter. */
+const DETOUR_PER_JITTER = 12;
+/** From the resolution of a receiver to the jitter that is left after smoothing. */
+const DETOUR_RANGE_M: NumberRange = { min: 0.3, max: 6 };
+/** Poor fixes wander by this fraction of their `hAccM` above that of a good fix. */
+const DETOUR_PER_H_ACC = 0.5;
 
 /** Credits the odometer's reading while displacements beyond the fix errors confirm travel. */
 export interface DistanceCounter {
+  jitterFilter: JitterFilter;
   odometer: Odometer;
   /** The end of the last displacement beyond the fix errors. */
   anchor: MeasuredFix;
@@ -21,8 +30,10 @@ export interface DistanceCounter {
 }
 
 export function createDistanceCounter(anchor: MeasuredFix): DistanceCounter {
+  const jitterFilter = createJitterFilter(anchor);
   return {
-    odometer: createOdometer(anchor),
+    jitterFilter,
+    odometer: createOdometer(jitterFilter.position),
     anchor,
     isUnderWay: false,
     isCrediting: false,
@@ -31,9 +42,13 @@ export function createDistanceCounter(anchor: MeasuredFix): DistanceCounter {
 }
 
 /** Returns the distance that `fix` adds. */
-export function countDistanceM(counter: DistanceCounter, fix: MeasuredFix): number {
+export function countDistanceM(
+  counter: DistanceCounter,
+  fix: MeasuredFix,
+  estimatedSpeedMps: number,
+): number {
   const { anchor } = counter;
-  counter.uncreditedM += advanceOdometer(counter.odometer, fix);
+  counter.uncreditedM += measureStepM(counter, fix, estimatedSpeedMps);
   const displacementM = estimateDistanceM(anchor, fix);
   const speedMps = (displacementM * SECOND_MS) / (fix.measuredAt - anchor.measuredAt);
   const reportsStandstill = fix.speedMps !== null && fix.speedMps < MIN_SPEED_MPS;
@@ -55,4 +70,20 @@ export function countDistanceM(counter: DistanceCounter, fix: MeasuredFix): numb
   const creditedM = Math.max(0, counter.uncreditedM);
   counter.uncreditedM -= creditedM;
   return creditedM;
+}
+
+function measureStepM(
+  { jitterFilter, odometer }: DistanceCounter,
+  fix: MeasuredFix,
+  speedMps: number,
+): number {
+  const intervalS = (fix.measuredAt - jitterFilter.lastFix.measuredAt) / SECOND_MS;
+  const position = filterJitter(jitterFilter, fix, speedMps);
+  // Between sparse fixes, real bends look like jitter.
+  const jitterDetourM = (DETOUR_PER_JITTER * getJitterM(jitterFilter)) / intervalS;
+  const minDetourM = Math.max(
+    clampToRange(jitterDetourM, DETOUR_RANGE_M),
+    DETOUR_PER_H_ACC * (fix.hAccM - GOOD_H_ACC_M),
+  );
+  return advanceOdometer(odometer, position, minDetourM);
 }

@@ -13,16 +13,19 @@ const MAX_SPEED_GAIN_MPS = 4;
 export interface Path {
   /** The position that a point stores. */
   position: FilteredFix | null;
+  /** The reported or derived speed at `position`. */
+  speedMps: number;
   distanceCounter: DistanceCounter | null;
 }
 
 export function createPath(): Path {
-  return { position: null, distanceCounter: null };
+  return { position: null, speedMps: 0, distanceCounter: null };
 }
 
 /** Returns the distance in meters that `fix` adds. */
-export function extendPath(path: Path, fix: MeasuredFix): number {
+export function extendPath(path: Path, fix: MeasuredFix, speedMps: number): number {
   const { position, distanceCounter } = path;
+  path.speedMps = speedMps;
   if (!position || !distanceCounter || fix.measuredAt - position.measuredAt > MAX_GAP_MS) {
     path.position = filterPosition(null, fix);
     path.distanceCounter = createDistanceCounter(fix);
@@ -30,7 +33,7 @@ export function extendPath(path: Path, fix: MeasuredFix): number {
   }
   if (fix.measuredAt - position.measuredAt < MIN_SAMPLE_INTERVAL_MS) return 0;
   path.position = filterPosition(position, fix);
-  return countDistanceM(distanceCounter, path.position);
+  return countDistanceM(distanceCounter, path.position, speedMps);
 }
 
 /** Returns false when no current fix can tell. */
@@ -39,13 +42,12 @@ export function isStandingStill({ position, distanceCounter }: Path, now: number
 }
 
 /** Detects travel between the path and `fix` that was not observed, such as a subway ride. */
-export function isDisconnected({ position, distanceCounter }: Path, fix: MeasuredFix): boolean {
-  if (!position || !distanceCounter) return false;
+export function isDisconnected({ position, speedMps }: Path, fix: MeasuredFix): boolean {
+  if (!position) return false;
   const distanceM = estimateDistanceM(position, fix);
   if (distanceM <= MAX_FIX_ERROR_M) return false;
 
   const intervalMs = fix.measuredAt - position.measuredAt;
-  const lastSpeedMps = position.speedMps ?? distanceCounter.odometer.lastStepSpeedMps;
-  const maxDistanceM = ((lastSpeedMps + MAX_SPEED_GAIN_MPS) * intervalMs) / SECOND_MS;
+  const maxDistanceM = ((speedMps + MAX_SPEED_GAIN_MPS) * intervalMs) / SECOND_MS;
   return intervalMs > MAX_GAP_MS || distanceM > maxDistanceM;
 }

@@ -1,5 +1,5 @@
 import { SECOND_MS } from '../durations';
-import { normalizeLongitude } from '../geodesy';
+import { interpolatePosition } from '../geodesy';
 import { GOOD_H_ACC_M, type MeasuredFix } from './MeasuredFix';
 
 /** The unknown travel between fixes. At 1 Hz, it averages 65 m fixes over about 20 s. */
@@ -18,11 +18,8 @@ export function filterPosition(previous: FilteredFix | null, fix: MeasuredFix): 
   const predictedVarianceM2 = previous.varianceM2 + (TRAVEL_SPEED_MPS * intervalS) ** 2;
   const gain = predictedVarianceM2 / (predictedVarianceM2 + fixVarianceM2);
   return {
-    lat: previous.lat + gain * (fix.lat - previous.lat),
-    lon: normalizeLongitude(previous.lon + gain * normalizeLongitude(fix.lon - previous.lon)),
-    hAccM: fix.hAccM,
-    measuredAt: fix.measuredAt,
-    speedMps: fix.speedMps,
+    ...fix,
+    ...interpolatePosition(previous, fix, gain),
     varianceM2: (1 - gain) * predictedVarianceM2,
   };
 }
