@@ -3,17 +3,18 @@ import { useEffect, useEffectEvent } from 'react';
 import type { HeadingListener } from '../../platform/heading/HeadingSource';
 import { useServices } from '../../ServicesContext';
 import { useIsScreenVisible } from '../../ui/useIsScreenVisible';
+import { watchTrueHeading } from './watchTrueHeading';
 
 /** Calls `listener` with every heading sample while the calling screen is visible. */
 export function useHeadingListener(listener: HeadingListener): void {
-  const { access, platform } = useServices();
+  const services = useServices();
   const isVisible = useIsScreenVisible();
   const onHeading = useEffectEvent(listener);
-  // True north needs this permission, so a change restarts the sensors.
-  const locationPermission = access.status?.locationPermission;
+  // The OS heading needs this permission, so a change restarts the sensors.
+  const locationPermission = services.access.status?.locationPermission;
 
   useEffect(() => {
     if (!isVisible) return undefined;
-    return platform.headingSource.addListener((heading) => onHeading(heading));
-  }, [isVisible, locationPermission, platform]);
+    return watchTrueHeading(services, (heading) => onHeading(heading));
+  }, [isVisible, locationPermission, services]);
 }
