@@ -4,8 +4,7 @@ import type {
 } from '@maplibre/maplibre-gl-style-spec';
 
 import type { Units } from '../../../storage/Settings';
-import { ELEVATION_PROPERTY } from '../contours/encodeVectorTile';
-import { getContourLayerName } from '../contours/generateContourTile';
+import { ELEVATION_PROPERTY, getContourLayerName } from '../contours/generateContourTile';
 import { FONT_STACK } from '../tiles/MapResource';
 import type { TopoPalette } from './createTopoPalette';
 import { interpolateByZoom, IS_POINT, matchProperty, NAME } from './expressions';
