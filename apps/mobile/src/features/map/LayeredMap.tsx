@@ -29,10 +29,10 @@ export const LayeredMap = observer(function LayeredMap({
   notices,
   ...props
 }: LayeredMapProps): ReactElement {
-  const { camera, isInteractive } = props;
+  const { camera, size, isInteractive } = props;
   const { colors, isDark } = useTheme();
   const { StandardMap } = useServices().platform.mapRenderers;
-  const { layer, isOffline, toggleCachedMap } = useMapLayer(camera);
+  const { layer, usesFiles, fileCoverage, isOffline, offlineAction } = useMapLayer(camera, size);
 
   const rendererProps: TrackMapProps = {
     ...props,
@@ -44,16 +44,14 @@ export const LayeredMap = observer(function LayeredMap({
       opacity: 0.2,
     },
   };
-  const offlineAction = toggleCachedMap && {
-    label: layer === 'grid' ? 'Try cached map' : 'Show grid',
-    onPress: toggleCachedMap,
-  };
 
   return (
     <>
-      <View style={[StyleSheet.absoluteFill, !isInteractive && styles.inert]}>
+      <View style={[StyleSheet.absoluteFill, styles.renderer, !isInteractive && styles.inert]}>
         {layer === 'standard' && StandardMap && <StandardMap {...rendererProps} isDark={isDark} />}
-        {layer === 'topo' && <TopoMap {...rendererProps} />}
+        {layer === 'topo' && (
+          <TopoMap {...rendererProps} fileCoverage={usesFiles ? fileCoverage : null} />
+        )}
         {layer === 'grid' && <GridMap {...rendererProps} />}
       </View>
       <View style={[styles.labels, isInteractive ? styles.labelColumn : styles.labelRow]}>
@@ -71,6 +69,8 @@ export const LayeredMap = observer(function LayeredMap({
 });
 
 const styles = StyleSheet.create({
+  // MapLibre does not clip its markers on Android.
+  renderer: { overflow: 'hidden' },
   inert: { pointerEvents: 'none' },
   labels: {
     position: 'absolute',

@@ -2,7 +2,7 @@ import { useServices } from '../../ServicesContext';
 import type { MapLayer } from '../../storage/Settings';
 
 interface AvailableLayers {
-  /** The layers that the user can choose from. The first one is the default. */
+  /** The layers that the user can choose from. */
   layers: MapLayer[];
   /** The user's choice if it is available, or else the default. */
   onlineLayer: MapLayer;
@@ -18,5 +18,12 @@ export function useAvailableLayers(): AvailableLayers {
   if (StandardMap && theme !== 'night') layers.push('standard');
   if (StyledMap && offlineMaps.hasTileServer) layers.push('topo');
   layers.push('grid');
-  return { layers, onlineLayer: layers.find((layer) => layer === mapLayer) ?? layers[0] ?? 'grid' };
+
+  // Topo becomes the default with the first download, because only it can draw the files.
+  const preferredLayer =
+    mapLayer ?? (offlineMaps.readyRegionBounds.length > 0 ? 'topo' : 'standard');
+  return {
+    layers,
+    onlineLayer: layers.find((layer) => layer === preferredLayer) ?? layers[0] ?? 'grid',
+  };
 }

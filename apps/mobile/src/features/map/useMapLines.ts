@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 
 import type { GeoBounds } from '../../platform/maps/GeoBounds';
 import type { MapLine } from '../../platform/maps/TrackMapProps';
+import { mixColors } from '../../ui/mixColors';
 import { useTheme } from '../../ui/ThemeContext';
 import { buildLineGeometry, type LinePoint } from './geometry/buildLineGeometry';
 import { buildOutlineGeometry } from './geometry/cameraBounds';
@@ -26,17 +27,12 @@ export function useMapLines(sources: LineSources): MapLines {
   const outlines = useMemo(() => buildOutlineGeometry(sources.outlines ?? []), [sources.outlines]);
 
   return useMemo(() => {
-    // The route is a wide translucent band, so that the trail and the track show on top of it.
+    // The route is a wide, muted band, so that the track shows on it even in the Night theme.
+    const routeColor = mixColors(colors.background, colors.info, 0.6);
     const lines = [
-      {
-        id: 'outlines',
-        segments: outlines.segments,
-        color: colors.secondaryText,
-        opacity: 1,
-        widthPt: 1.5,
-      },
-      { id: 'route', segments: route.segments, color: colors.info, opacity: 0.55, widthPt: 9 },
-      { id: 'track', segments: track.segments, color: colors.accent, opacity: 1, widthPt: 3.5 },
+      { id: 'outlines', segments: outlines.segments, color: colors.secondaryText, widthPt: 1.5 },
+      { id: 'route', segments: route.segments, color: routeColor, widthPt: 8 },
+      { id: 'track', segments: track.segments, color: colors.accent, widthPt: 3.5 },
     ];
     return {
       lines: lines.filter(({ segments }) => segments.length > 0),

@@ -9,7 +9,6 @@ import { readFile } from '../../platform/files/readFile';
 
 const OVERLAPPING_BOUNDS = { ...SMALL_BOUNDS, west: 11.4, east: 11.55 };
 const DISTANT_BOUNDS = { west: -119.56, south: 37.73, east: -119.52, north: 37.75 };
-const INSIDE_POSITION = { lat: 47.31, lon: 11.38 };
 
 let fixture: OfflineMapFixture;
 
@@ -34,20 +33,20 @@ describe('the region list', () => {
     ]);
   });
 
-  it('covers a position only once its region is ready', async () => {
+  it('covers an area only once its region is ready', async () => {
     const result = fixture.downloadRegion();
-    expect(fixture.store.isPositionDownloaded(INSIDE_POSITION)).toBe(false);
+    expect(fixture.store.isAreaDownloaded(SMALL_BOUNDS)).toBe(false);
 
     await result;
 
-    expect(fixture.store.isPositionDownloaded(INSIDE_POSITION)).toBe(true);
+    expect(fixture.store.isAreaDownloaded(SMALL_BOUNDS)).toBe(true);
   });
 
   it('covers both sides of the antimeridian and nothing between them', async () => {
     await fixture.downloadRegion({ west: 179.98, south: -16.82, east: -179.98, north: -16.8 });
 
     const coverage = [179.99, -179.99, 0].map((lon) =>
-      fixture.store.isPositionDownloaded({ lat: -16.81, lon }),
+      fixture.store.isAreaDownloaded({ west: lon, south: -16.81, east: lon, north: -16.81 }),
     );
     expect(coverage).toEqual([true, true, false]);
   });

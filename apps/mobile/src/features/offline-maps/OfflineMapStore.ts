@@ -9,10 +9,11 @@ import type { MapRegion, MapRegionRepository } from '../../storage/MapRegionRepo
 import { normalizeName } from '../../storage/normalizeName';
 import { DownloadQueue } from './download/DownloadQueue';
 import { estimateDownload, type DownloadEstimate } from './download/estimateDownload';
-import type { RetryTimer } from './download/TileClient';
+import { TileClient, type RetryTimer } from './download/TileClient';
 import { containsBounds } from './regionGeometry';
 import { deleteRegionFiles } from './tiles/deleteRegionFiles';
 import { TileDirectory } from './tiles/TileDirectory';
+import { TileServerProbe } from './TileServerProbe';
 
 const DEFAULT_REGION_NAME = 'Offline map';
 
@@ -22,6 +23,7 @@ export class OfflineMapStore {
   regions: MapRegion[] = [];
   readonly directory: TileDirectory;
   readonly queue: DownloadQueue;
+  readonly serverProbe: TileServerProbe;
 
   constructor(
     private readonly platform: PlatformServices,
@@ -35,9 +37,14 @@ export class OfflineMapStore {
     });
     this.reloadRegions();
     this.directory = new TileDirectory(platform.fileSystem);
+    const { appVersion, tileUrls: urls } = platform.buildConfiguration;
+    const userAgent = `OfflineHikingGpsTracker/${appVersion}`;
+    const client = urls && new TileClient({ urls, userAgent, fetch: platform.tiles.fetch, timer });
+    this.serverProbe = new TileServerProbe(client);
     this.queue = new DownloadQueue({
       platform,
       repository,
+      client,
       timer,
       directory: this.directory,
       onRegionReady: () => this.reloadRegions(),
@@ -62,10 +69,6 @@ export class OfflineMapStore {
 
   isAreaDownloaded(bounds: GeoBounds): boolean {
     return this.readyRegionBounds.some((region) => containsBounds(region, bounds));
-  }
-
-  isPositionDownloaded({ lat, lon }: { lat: number; lon: number }): boolean {
-    return this.isAreaDownloaded({ west: lon, south: lat, east: lon, north: lat });
   }
 
   estimateDownload(bounds: GeoBounds): DownloadEstimate {

@@ -5,28 +5,30 @@ import type { TrackMapProps } from '../../platform/maps/TrackMapProps';
 import { useServices } from '../../ServicesContext';
 import { useTheme } from '../../ui/ThemeContext';
 import { createTopoStyle } from './style/createTopoStyle';
+import type { FileCoverage } from './tiles/findFileCoverage';
 
-/** Below this zoom the view is wider than a typical region, so the servers show more of it. */
-const MIN_ZOOM_TO_PREFER_FILES = 11;
+interface TopoMapProps extends TrackMapProps {
+  /** Null reads the tiles from the servers. */
+  fileCoverage: FileCoverage | null;
+}
 
 /** The Topo layer: the hiking style on the downloaded files or on the tile servers. */
-export const TopoMap = observer(function TopoMap(props: TrackMapProps): ReactElement | null {
+export const TopoMap = observer(function TopoMap({
+  fileCoverage,
+  ...props
+}: TopoMapProps): ReactElement | null {
   const { offlineMaps, platform, settings } = useServices();
   const theme = useTheme();
   const { units } = settings.values;
-  const { center, zoom } = props.camera;
   const { StyledMap } = platform.mapRenderers;
 
-  // A phone with one bar of signal reports that it is online, so the files are used even then.
-  const usesFiles =
-    offlineMaps.isPositionDownloaded(center) &&
-    (zoom >= MIN_ZOOM_TO_PREFER_FILES || !platform.deviceState.isOnline);
-  const serverUrls = usesFiles ? null : platform.buildConfiguration.tileUrls;
+  const serverUrls = fileCoverage ? null : platform.buildConfiguration.tileUrls;
   const fileUrls = offlineMaps.directory.urlTemplates;
+  const maxZoom = fileCoverage?.maxZoom;
   // No server has contours, so that template always names the files.
   const mapStyle = useMemo(
-    () => createTopoStyle(theme, units, { ...fileUrls, ...serverUrls }),
-    [theme, units, fileUrls, serverUrls],
+    () => createTopoStyle(theme, units, { ...fileUrls, ...serverUrls }, maxZoom),
+    [theme, units, fileUrls, serverUrls, maxZoom],
   );
 
   // MapLibre remembers missing files as empty tiles, so a new region needs a new renderer.

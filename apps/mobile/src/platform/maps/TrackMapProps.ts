@@ -25,7 +25,6 @@ export interface MapLine {
   readonly segments: LonLat[][];
   /** #RRGGBB. */
   readonly color: string;
-  readonly opacity: number;
   readonly widthPt: number;
 }
 
@@ -62,7 +61,7 @@ export interface TrackMapProps {
   isInteractive: boolean;
   /** The user began to pan or zoom. Can be called more than once per gesture. */
   onGestureStart?: () => void;
-  /** A gesture came to rest at `camera`. Never called for a change of the `camera` prop. */
+  /** The map came to rest at `camera` after a gesture. Never called for a change of the `camera` prop. */
   onCameraChange?: (camera: MapCamera) => void;
   onLongPress?: (position: Position) => void;
 }

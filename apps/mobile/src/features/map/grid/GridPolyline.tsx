@@ -1,4 +1,4 @@
-import { Group, Paint, Path, Skia } from '@shopify/react-native-skia';
+import { Group, Path, Skia } from '@shopify/react-native-skia';
 import { useMemo, type ReactElement } from 'react';
 import { useDerivedValue, type DerivedValue } from 'react-native-reanimated';
 
@@ -16,7 +16,7 @@ interface GridPolylineProps {
 }
 
 export function GridPolyline({ line, zoomLevel, camera, size }: GridPolylineProps): ReactElement {
-  const { segments, color, opacity, widthPt } = line;
+  const { segments, color, widthPt } = line;
   const { origin, chunks } = useMemo(() => projectLine(segments, zoomLevel), [segments, zoomLevel]);
   const paths = useMemo(
     () => chunks.map((chunk, index) => <Path key={index} path={Skia.Path.Polygon(chunk, false)} />),
@@ -31,19 +31,16 @@ export function GridPolyline({ line, zoomLevel, camera, size }: GridPolylineProp
     return [{ translateX: x }, { translateY: y }, { rotate }, { scale: scale.get() }];
   });
 
-  // The opacity applies to a layer, so that overlapping chunks do not add up.
   return (
-    <Group layer={opacity < 1 ? <Paint opacity={opacity} /> : undefined}>
-      <Group
-        transform={transform}
-        color={color}
-        style="stroke"
-        strokeWidth={strokeWidth}
-        strokeCap="round"
-        strokeJoin="round"
-      >
-        {paths}
-      </Group>
+    <Group
+      transform={transform}
+      color={color}
+      style="stroke"
+      strokeWidth={strokeWidth}
+      strokeCap="round"
+      strokeJoin="round"
+    >
+      {paths}
     </Group>
   );
 }

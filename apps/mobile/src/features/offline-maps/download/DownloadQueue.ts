@@ -5,7 +5,7 @@ import type { MapRegion, MapRegionRepository } from '../../../storage/MapRegionR
 import type { TileDirectory } from '../tiles/TileDirectory';
 import { classifyDownloadError, type DownloadFailure } from './DownloadError';
 import { RegionDownload, type DownloadProgress } from './RegionDownload';
-import { TileClient, type RetryTimer } from './TileClient';
+import type { RetryTimer, TileClient } from './TileClient';
 
 /** A connection can return without any change of the reported network state. */
 const RECONNECT_DELAY_MS = 10_000;
@@ -14,6 +14,8 @@ interface DownloadQueueOptions {
   readonly platform: PlatformServices;
   readonly repository: MapRegionRepository;
   readonly directory: TileDirectory;
+  /** Null when the build has no tile server. */
+  readonly client: TileClient | null;
   readonly timer: RetryTimer;
   readonly onRegionReady: () => void;
 }
@@ -26,14 +28,9 @@ export class DownloadQueue {
 
   private activeDownload: { regionId: string; controller: AbortController } | null = null;
   private deferralCount = 0;
-  private readonly client: TileClient | null;
 
   constructor(private readonly options: DownloadQueueOptions) {
-    const { platform, timer } = options;
-    const { buildConfiguration, deviceState, tiles } = platform;
-    const urls = buildConfiguration.tileUrls;
-    const userAgent = `OfflineHikingGpsTracker/${buildConfiguration.appVersion}`;
-    this.client = urls && new TileClient({ urls, userAgent, fetch: tiles.fetch, timer });
+    const { deviceState } = options.platform;
     makeObservable(this, { progress: observableRef });
     reaction(
       () => deviceState.isOnline && deviceState.isForeground,
@@ -64,10 +61,10 @@ export class DownloadQueue {
   }
 
   async downloadNextRegion(): Promise<void> {
-    const { platform, repository } = this.options;
+    const { platform, repository, client } = this.options;
     const { isOnline, isForeground } = platform.deviceState;
     const isBusy = this.activeDownload !== null || this.deferralCount > 0;
-    if (!this.client || isBusy || !isOnline || !isForeground) return;
+    if (!client || isBusy || !isOnline || !isForeground) return;
     const region = repository
       .listRegions()
       .findLast(({ id, status }) => status === 'incomplete' && !this.failures.has(id));
@@ -76,7 +73,7 @@ export class DownloadQueue {
     this.activeDownload = { regionId: region.id, controller: new AbortController() };
     const { signal } = this.activeDownload.controller;
     try {
-      await this.downloadRegion(region, this.client, signal);
+      await this.downloadRegion(region, client, signal);
     } catch (error) {
       if (!signal.aborted) await this.handleDownloadError(region, error, signal);
     }

@@ -128,3 +128,20 @@ it.each([
   expect(await fixture.downloadRegion()).toBe('server');
   expect(fixture.listMapFiles().filter((uri) => uri.includes(directoryName))).toEqual([]);
 });
+
+it('stores no empty tile for a gzip stream that ends before its first byte of data', async () => {
+  // The FCOMMENT flag makes the decoder skip all that follows, so it reports no error.
+  const gzipHeader = Buffer.from([0x1f, 0x8b, 8, 0x10, 0, 0, 0, 0, 0, 3]);
+  fixture.overrideResponses(
+    DETAIL_TILE_PATH,
+    (response) =>
+      response
+        .setHeader('Content-Encoding', 'gzip')
+        .end(Buffer.concat([gzipHeader, Buffer.alloc(100, 1)])),
+    1,
+  );
+
+  await fixture.downloadRegion();
+
+  expect(readStoredTile()).toEqual(readServedTile());
+});

@@ -11,6 +11,8 @@ const REQUEST_TIMEOUT_MS = 60_000;
 const MAX_RETRY_AFTER_MS = 5 * 60_000;
 /** Measured on alpine vector tiles. Used when the HTTP stack hides the compressed length. */
 const GZIP_SIZE_RATIO = 0.67;
+/** The gzip encoding of no data takes 20 bytes, plus optional header fields. */
+const MAX_EMPTY_CONTENT_LENGTH = 64;
 
 export interface RetryTimer {
   getNowMs(): number;
@@ -80,6 +82,10 @@ export class TileClient {
       throw new DownloadError('server', `The ${kind} body of ${body.length} bytes is invalid`);
     }
     const contentLength = Number(headers.get('Content-Length'));
+    // A compressed response that is cut off early can decode to no bytes, like an empty tile.
+    if (body.length === 0 && contentLength > MAX_EMPTY_CONTENT_LENGTH) {
+      throw new DownloadError('connection', `Content-Length is ${contentLength} for an empty body`);
+    }
     return { body, transferredBytes: contentLength || Math.ceil(body.length * GZIP_SIZE_RATIO) };
   }
 

@@ -46,7 +46,6 @@ export const DownloadStatus = observer(function DownloadStatus({
       <ButtonRow>
         <Button
           label="Cancel"
-
           onPress={() =>
             runAction(() => offlineMaps.deleteRegion(region), 'The download could not be removed.')
           }

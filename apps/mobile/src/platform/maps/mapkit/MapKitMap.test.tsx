@@ -80,7 +80,7 @@ it('draws one polyline per segment, with longitudes that MapKit accepts', async 
     ],
   ];
 
-  await renderMap({ lines: [{ id: 'track', segments, color: '#FFB340', opacity: 1, widthPt: 3 }] });
+  await renderMap({ lines: [{ id: 'track', segments, color: '#FFB340', widthPt: 3 }] });
 
   const polylines = screen.getAllByTestId('Polyline');
   expect(polylines).toHaveLength(2);
@@ -89,7 +89,7 @@ it('draws one polyline per segment, with longitudes that MapKit accepts', async 
       { latitude: 3, longitude: 179.5 },
       { latitude: 4, longitude: -179.5 },
     ],
-    strokeColor: '#FFB340ff',
+    strokeColor: '#FFB340',
     strokeWidth: 3,
   });
 });
@@ -111,6 +111,15 @@ it('reports a press on an annotation', async () => {
   await fireEvent.press(screen.getByText('Car'));
 
   expect(onPress).toHaveBeenCalled();
+});
+
+it('gives a marker one native child, by which MapKit centers it', async () => {
+  await renderMap({
+    annotations: [{ id: 'a', position: CENTER, view: <Text>Car</Text>, label: 'Car' }],
+  });
+
+  const { children } = screen.getByTestId('Marker');
+  expect(children.map(({ props }) => props.collapsable)).toEqual([false]);
 });
 
 it('reports the position of a long press', async () => {

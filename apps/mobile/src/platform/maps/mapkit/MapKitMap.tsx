@@ -1,5 +1,5 @@
 import { memo, useMemo, useRef, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import MapView, { Circle, Marker, Polyline } from 'react-native-maps';
 
 import { applyOpacity } from '../../../ui/theme';
@@ -8,12 +8,7 @@ import type { MapLine } from '../TrackMapProps';
 import { convertFromLatLng, convertToLatLng } from './convertMapKitCamera';
 import { useMapKitCamera } from './useMapKitCamera';
 
-const MapKitLine = memo(function MapKitLine({
-  segments,
-  color,
-  opacity,
-  widthPt,
-}: MapLine): ReactElement[] {
+const MapKitLine = memo(function MapKitLine({ segments, color, widthPt }: MapLine): ReactElement[] {
   const coordinateLists = useMemo(
     () => segments.map((segment) => segment.map(([lon, lat]) => convertToLatLng({ lat, lon }))),
     [segments],
@@ -22,7 +17,7 @@ const MapKitLine = memo(function MapKitLine({
     <Polyline
       key={index}
       coordinates={coordinates}
-      strokeColor={applyOpacity(color, opacity)}
+      strokeColor={color}
       strokeWidth={widthPt}
       lineCap="round"
       lineJoin="round"
@@ -48,8 +43,9 @@ export function MapKitMap(props: StandardMapProps): ReactElement {
       showsCompass={false}
       onLongPress={({ nativeEvent }) => onLongPress?.(convertFromLatLng(nativeEvent.coordinate))}
     >
-      {lines.map((line) => (
-        <MapKitLine key={line.id} {...line} />
+      {/* MapKit draws the latest update on top, so an inserted line must update the later ones. */}
+      {lines.map((line, index) => (
+        <MapKitLine key={index} {...line} />
       ))}
       {accuracyCircle && (
         <Circle
@@ -64,10 +60,12 @@ export function MapKitMap(props: StandardMapProps): ReactElement {
           key={id}
           coordinate={convertToLatLng(position)}
           zIndex={index}
-          accessibilityLabel={label}
+          // The native marker does not receive `accessibilityLabel`.
+          title={label}
           onPress={() => onPress?.()}
         >
-          {view}
+          {/* The marker takes the size of its first native child, so the root must not be flattened. */}
+          <View collapsable={false}>{view}</View>
         </Marker>
       ))}
     </MapView>

@@ -91,6 +91,18 @@ it('reports the camera after a gesture', async () => {
   expect(onCameraChange).toHaveBeenCalledWith(MOVED_CAMERA);
 });
 
+it('reports the end of a gesture that interrupted an animation', async () => {
+  const onCameraChange = jest.fn();
+  await renderLoadedMap({ onCameraChange });
+  await moveMap(true);
+
+  await fireEvent(getElement('Map'), 'regionDidChange', {
+    nativeEvent: { ...MOVED_VIEW_STATE, zoom: 12 },
+  });
+
+  expect(onCameraChange).toHaveBeenLastCalledWith({ ...MOVED_CAMERA, zoom: 12 });
+});
+
 it('does not report its own camera animation', async () => {
   const onCameraChange = jest.fn();
   await renderLoadedMap({ onCameraChange });
@@ -122,7 +134,7 @@ it('draws the segments of a line unconnected, in its color and width', async () 
   ];
 
   await renderLoadedMap({
-    lines: [{ id: 'track', segments, color: '#FFB340', opacity: 1, widthPt: 4 }],
+    lines: [{ id: 'track', segments, color: '#FFB340', widthPt: 4 }],
   });
 
   expect(getElement('GeoJSONSource').props.data).toEqual({
@@ -136,7 +148,7 @@ it('draws the segments of a line unconnected, in its color and width', async () 
 });
 
 it('stacks each line above the previous one', async () => {
-  const line = { segments: [], color: '#FFB340', opacity: 1, widthPt: 4 };
+  const line = { segments: [], color: '#FFB340', widthPt: 4 };
 
   await renderLoadedMap({ lines: ['route', 'track'].map((id) => ({ ...line, id })) });
 

@@ -7,6 +7,7 @@ import {
   type CameraRef,
 } from '@maplibre/maplibre-react-native';
 import { memo, useMemo, useRef, type ReactElement } from 'react';
+import { View } from 'react-native';
 
 import type { StyledMapProps } from '../MapRenderers';
 import { MAX_ZOOM, MIN_ZOOM } from '../mercator';
@@ -73,15 +74,18 @@ export function MapLibreMap(props: StyledMapProps): ReactElement {
         />
       ))}
       {accuracyCircle && <OverlaySource id="accuracy" {...createAccuracyOverlay(accuracyCircle)} />}
-      {annotations.map(({ id, position, label, view, onPress }) => (
+      {annotations.map(({ id, position, label, view, onPress }, index) => (
         <Marker
           key={id}
           id={id}
           lngLat={[position.lon, position.lat]}
-          accessibilityLabel={label}
+          // Without it, iOS stacks the markers by latitude.
+          style={{ zIndex: index }}
           onPress={onPress}
         >
-          {view}
+          <View accessible role={onPress ? 'button' : 'img'} aria-label={label}>
+            {view}
+          </View>
         </Marker>
       ))}
     </Map>

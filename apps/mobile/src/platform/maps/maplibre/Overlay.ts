@@ -17,13 +17,13 @@ export interface Overlay {
     | Pick<CircleLayerSpecification, 'type' | 'paint'>;
 }
 
-export function createLineOverlay({ segments, color, opacity, widthPt }: MapLine): Overlay {
+export function createLineOverlay({ segments, color, widthPt }: MapLine): Overlay {
   return {
     geometry: { type: 'MultiLineString', coordinates: segments },
     layer: {
       type: 'line',
       layout: { 'line-cap': 'round', 'line-join': 'round' },
-      paint: { 'line-color': color, 'line-opacity': opacity, 'line-width': widthPt },
+      paint: { 'line-color': color, 'line-width': widthPt },
     },
   };
 }

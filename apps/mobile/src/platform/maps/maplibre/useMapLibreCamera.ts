@@ -28,14 +28,14 @@ export function useMapLibreCamera(
   const [initialViewState] = useState(() => convertToViewState(camera));
   const [isLoaded, setIsLoaded] = useState(false);
   const renderedCamera = useRef(camera);
-  const isGestureActive = useRef(false);
+  // It outlasts a move end: Android also reports one for the animation that a gesture interrupts.
+  const isMovedByUser = useRef(false);
   const moveToCamera = useEffectEvent(moveCamera);
 
   useEffect(() => {
     if (!isLoaded || compareStructural(camera, renderedCamera.current)) return;
     renderedCamera.current = camera;
-    // The move replaces any gesture. iOS reports no end for a zoom gesture that was interrupted.
-    isGestureActive.current = false;
+    isMovedByUser.current = false;
     moveToCamera(convertToViewState(camera));
   }, [camera, isLoaded]);
 
@@ -44,12 +44,11 @@ export function useMapLibreCamera(
     handleLoad: () => setIsLoaded(true),
     handleMoveStart(isGesture): void {
       if (!isGesture) return;
-      isGestureActive.current = true;
+      isMovedByUser.current = true;
       onGestureStart?.();
     },
     handleMoveEnd({ center: [lon, lat], zoom, bearing }): void {
-      if (!isGestureActive.current) return;
-      isGestureActive.current = false;
+      if (!isMovedByUser.current) return;
       renderedCamera.current = { center: { lat, lon }, zoom, bearingDeg: bearing };
       onCameraChange?.(renderedCamera.current);
     },
