@@ -26,5 +26,5 @@ export function ConnectionChip({ state }: { state: ConnectionState }): ReactElem
 }
 
 const styles = StyleSheet.create({
-  container: { maxWidth: '65%', marginRight: SPACING.md },
+  container: { marginRight: SPACING.md },
 });

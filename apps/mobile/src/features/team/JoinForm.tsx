@@ -58,7 +58,7 @@ export function JoinForm({ invitedCode, onJoin }: JoinFormProps): ReactElement {
     >
       <TextField
         label="Display name"
-        placeholder="What your team calls you"
+        placeholder="Your first name"
         value={nameText}
         errorMessage={attemptedAction && name.issues?.[0].message}
         autoCapitalize="words"
@@ -69,7 +69,7 @@ export function JoinForm({ invitedCode, onJoin }: JoinFormProps): ReactElement {
       />
       <TextField
         label="Room code"
-        placeholder="Only needed to join a room"
+        placeholder="Needed to join"
         value={codeText}
         errorMessage={attemptedAction === 'join' ? code.issues?.[0].message : null}
         autoCapitalize="characters"
