@@ -4,7 +4,9 @@ import type { SqlDatabase, SqlValue } from '../platform/database/SqlDatabase';
 import { createInsertSql } from './createInsertSql';
 import type { Footprint } from './Footprint';
 import { listTableNames } from './listTableNames';
-import { type Route, type RouteSegments, serializeSegments } from './Route';
+import type { Route, RouteSegments } from './Route';
+import { encodeSegments } from './RouteSegmentsBlob';
+import { saveGroupBoundary } from './saveGroupBoundary';
 import { convertPointToRow, TRACK_POINT_COLUMNS } from './TrackPointRow';
 
 /** A date that has both a stored and a staged footprint. */
@@ -67,10 +69,11 @@ export class RestoreStaging {
     } finally {
       this.database.execSync('PRAGMA foreign_keys = ON');
     }
+    for (const point of points) saveGroupBoundary(this.database, footprintId, point);
   }
 
   stageRoute(route: Route, segments: RouteSegments): void {
-    this.insertRow('stagedRoutes', { ...route, segmentsJson: serializeSegments(segments) });
+    this.insertRow('stagedRoutes', { ...route, segments: encodeSegments(segments) });
   }
 
   /** Returns the staged dates that have no stored footprint, oldest first. */
@@ -100,7 +103,7 @@ export class RestoreStaging {
         SELECT * FROM stagedFootprints WHERE date NOT IN (SELECT date FROM footprints);
       DELETE FROM stagedFootprints WHERE id IN (SELECT id FROM footprints);
       INSERT OR IGNORE INTO routes SELECT * FROM stagedRoutes AS staged WHERE NOT EXISTS (
-        SELECT id FROM routes WHERE distanceM = staged.distanceM AND segmentsJson = staged.segmentsJson
+        SELECT id FROM routes WHERE distanceM = staged.distanceM AND segments = staged.segments
       );
     `);
   }

@@ -50,9 +50,9 @@ export const BackupOverview = observer(function BackupOverview(): ReactElement {
         title={
           lastBackupAt === null
             ? 'No backup yet'
-            : `Last backup made ${formatBackupDate(lastBackupAt, services)}`
+            : `Last backup: ${formatBackupDate(lastBackupAt, services)}`
         }
-        message="Your hikes exist only on this phone. Save a backup somewhere else, such as a computer or your cloud storage."
+        message="The app keeps no cloud copy. Save each backup somewhere other than this phone."
       />
       <Section footnote="Offline maps are not included. The file has no password: anyone who has it can see where you have been.">
         <ListRow
