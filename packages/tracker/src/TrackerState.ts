@@ -2,10 +2,12 @@ import { createAltitudeFusion, type AltitudeFusion } from './altitude/altitudeFu
 import type { Clock } from './clock';
 import { DEFAULT_TRACKER_CONFIGURATION } from './configuration';
 import { createSignalMonitor, type SignalMonitor } from './indoor/signalLoss';
+import { createGpsProbe, type GpsProbe } from './motion/gpsProbe';
 import { createMotionDetection, type MotionDetection } from './motion/motionDetection';
 import { createSpeedEstimation, type SpeedEstimation } from './motion/speedEstimation';
 import { createVehicleDetection, type VehicleDetection } from './motion/vehicleDetection';
 import { createFixValidation, type FixValidation } from './position/fixValidation';
+import type { MeasuredFix } from './position/MeasuredFix';
 import { createPath, type Path } from './position/path';
 import { createRecorder, type Recorder } from './recording/Recorder';
 import type { Sample } from './recording/Sample';
@@ -25,12 +27,17 @@ export interface TrackerState {
   /** `unknown` also stands for a report of low confidence and for no motion access. */
   activity: Activity;
   lastMotionAt: number | null;
+  /** When the latest Pause or ride started. */
+  interruptedAt: number;
   lastOutputAt: number;
   lastFix: Fix | null;
+  /** The position at rest. Set from the start of logging until the next usable fix. */
+  origin: MeasuredFix | null;
   fixValidation: FixValidation;
   path: Path;
   speed: SpeedEstimation;
   motion: MotionDetection;
+  probe: GpsProbe;
   vehicle: VehicleDetection;
   altitude: AltitudeFusion;
   signal: SignalMonitor;
@@ -53,12 +60,15 @@ export function createTrackerState(): TrackerState {
     trackingState: 'resting',
     activity: 'unknown',
     lastMotionAt: null,
+    interruptedAt: 0,
     lastOutputAt: 0,
     lastFix: null,
+    origin: null,
     fixValidation: createFixValidation(),
     path: createPath(),
     speed: createSpeedEstimation(),
     motion: createMotionDetection(),
+    probe: createGpsProbe(),
     vehicle: createVehicleDetection(),
     altitude: createAltitudeFusion(),
     signal: createSignalMonitor(0),
@@ -68,7 +78,7 @@ export function createTrackerState(): TrackerState {
 }
 
 /**
- * A state that is unreadable or of another version must not stop recording. The tracker then starts
+ * A state that is unreadable, incomplete or of another version must not stop recording. The tracker then starts
  * afresh, continues the stored footprint, and keeps only the user's Pause.
  */
 export function restoreTrackerState(serializedState: string): TrackerState {
@@ -78,7 +88,23 @@ export function restoreTrackerState(serializedState: string): TrackerState {
   } catch {
     storedState = null;
   }
-  if (storedState?.version === STATE_VERSION) return storedState;
+  const initialState = createTrackerState();
+  if (storedState?.version === STATE_VERSION && hasShapeOf(storedState, initialState))
+    return storedState;
   const trackingState = storedState?.trackingState === 'paused' ? 'paused' : 'resting';
-  return { ...createTrackerState(), trackingState };
+  return { ...initialState, trackingState };
+}
+
+/** Returns whether `value` has all the fields of `template`, at every depth. */
+function hasShapeOf(value: unknown, template: unknown): boolean {
+  if (Array.isArray(template)) return Array.isArray(value);
+  if (!isObject(template)) return value !== undefined;
+  return (
+    isObject(value) &&
+    Object.entries(template).every(([key, field]) => hasShapeOf(value[key], field))
+  );
+}
+
+function isObject(value: unknown): value is Record<string, unknown> {
+  return typeof value === 'object' && value !== null;
 }

@@ -1,13 +1,18 @@
 import { getFusedAltM } from './altitude/altitudeFusion';
 import { processEvent } from './events/processEvent';
 import { selectSamplingMode } from './selectSamplingMode';
+import { copyTotals } from './totals';
 import type { Tracker, TrackerOptions } from './Tracker';
-import type { TrackerOutput } from './TrackerOutput';
+import type { RecordedFootprint, TrackerOutput } from './TrackerOutput';
 import type { TrackerSnapshot } from './TrackerSnapshot';
 import { createTrackerState, restoreTrackerState, type TrackerState } from './TrackerState';
 
 export function createTracker(options: TrackerOptions = {}): Tracker {
-  const { serializedState, findFootprint = () => null } = options;
+  const { serializedState } = options;
+  const findFootprint = (date: string): RecordedFootprint | null => {
+    const footprint = options.findFootprint?.(date);
+    return footprint ? copyRecordedFields(footprint) : null;
+  };
   const state = serializedState ? restoreTrackerState(serializedState) : createTrackerState();
   return {
     processEvent(event) {
@@ -18,6 +23,21 @@ export function createTracker(options: TrackerOptions = {}): Tracker {
     getSnapshot: () => createSnapshot(state),
     getSamplingMode: () => selectSamplingMode(state),
     serializeState: () => JSON.stringify(state),
+  };
+}
+
+/** Keeps the fields that storage adds, such as the user's name for the footprint, out of the state. */
+function copyRecordedFields(footprint: RecordedFootprint): RecordedFootprint {
+  return {
+    ...copyTotals(footprint),
+    date: footprint.date,
+    utcOffsetMin: footprint.utcOffsetMin,
+    startedAt: footprint.startedAt,
+    endedAt: footprint.endedAt,
+    peakM: footprint.peakM,
+    pointCount: footprint.pointCount,
+    segmentCount: footprint.segmentCount,
+    usedBarometer: footprint.usedBarometer,
   };
 }
 

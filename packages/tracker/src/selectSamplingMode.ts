@@ -1,14 +1,8 @@
 import { isLocationAllowed } from './configuration';
-import { MINUTE_MS, SECOND_MS } from './durations';
 import { isStreakActive } from './motion/Streak';
 import { isLogging } from './stateMachine';
 import type { SamplingMode } from './TrackerSnapshot';
 import type { TrackerState } from './TrackerState';
-
-/** Without activity data, GPS is switched on after this time to look for motion. */
-const PROBE_INTERVAL_MS = 2 * MINUTE_MS;
-/** Long enough for a GPS warm-up. A good fix ends the probe sooner. */
-const MAX_PROBE_DURATION_MS = 45 * SECOND_MS;
 
 export function selectSamplingMode(state: TrackerState): SamplingMode {
   const { configuration } = state;
@@ -32,11 +26,7 @@ export function selectSamplingMode(state: TrackerState): SamplingMode {
   };
 }
 
-function isProbing({ clock, fixValidation, motion, vehicle }: TrackerState): boolean {
+function isProbing({ clock, motion, probe, vehicle }: TrackerState): boolean {
   const streak = vehicle.isInVehicle ? vehicle.pedestrianStreak : motion.speedStreak;
-  if (isStreakActive(streak, clock.now)) return true;
-
-  // The first probe of a run starts at once.
-  const idleSince = Math.max(motion.lastSpeedAt, fixValidation.runStartedAt - PROBE_INTERVAL_MS);
-  return (clock.now - idleSince) % (PROBE_INTERVAL_MS + MAX_PROBE_DURATION_MS) >= PROBE_INTERVAL_MS;
+  return probe.startedAt !== null || isStreakActive(streak, clock.now);
 }

@@ -22,6 +22,14 @@ export function isAtRest(state: TrackerState): boolean {
   return state.trackingState === 'resting' && !state.vehicle.isInVehicle && !hasRecentMotion(state);
 }
 
+/**
+ * Takes motion that GPS or the barometer measured. It starts logging only while the activity is
+ * unknown, but always continues it: platforms report `stationary` on slow climbs.
+ */
+export function reportMeasuredMotion(state: TrackerState): void {
+  if (state.activity === 'unknown' || isLogging(state)) state.lastMotionAt = state.clock.now;
+}
+
 /** Applies the automatic transitions. Only the user enters and leaves `paused`. */
 export function updateTrackingState(state: TrackerState): void {
   if (state.trackingState !== 'paused') state.trackingState = selectTrackingState(state);
@@ -36,8 +44,9 @@ function selectTrackingState(state: TrackerState): TrackingState {
     signal.lastSignalAt = clock.now;
     signal.climbSinceGoodFixM = sumBufferedClimbM(state);
     state.fixValidation.runStartedAt = clock.now;
+    state.origin = state.path.position;
   }
-  if (state.activity !== 'stationary') detectSignalLoss(signal, state.path.position, clock.now);
+  if (state.activity !== 'stationary') detectSignalLoss(signal, clock.now);
   return signal.loss ? 'indoor' : 'logging';
 }
 

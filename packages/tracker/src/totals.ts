@@ -8,6 +8,12 @@ export const ZERO_TOTALS: Readonly<Totals> = {
   floorsClimbed: 0,
 };
 
+/** Returns only the totals of an object that can have further fields. */
+export function copyTotals(totals: Totals): Totals {
+  const { distanceM, ascentM, descentM, movingTimeMs, floorsClimbed } = totals;
+  return { distanceM, ascentM, descentM, movingTimeMs, floorsClimbed };
+}
+
 export function addTotals(first: Totals, second: Totals): Totals {
   return {
     distanceM: first.distanceM + second.distanceM,

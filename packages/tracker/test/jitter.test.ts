@@ -12,10 +12,13 @@ function addJitter(events, sigmaM) {
   );
 }
 
-it.each([1, 5])('measures a straight walk with 3 m of jitter and a fix every %i s', (intervalS) => {
-  const events = addJitter(thinFixes(simulateLegs([walk(1000)]), intervalS), 3);
+it.each([
+  [3, 1],
+  [2, 5],
+])('measures a straight walk with %i m of jitter and a fix every %i s', (sigmaM, intervalS) => {
+  const events = addJitter(thinFixes(simulateLegs([walk(1000)]), intervalS), sigmaM);
 
-  expectNear(replayEvents(events).totals.distanceM, 1000, 50);
+  expectNear(replayEvents(events).totals.distanceM, 1000, 30);
 });
 
 it('measures switchbacks with 3 m of jitter', () => {

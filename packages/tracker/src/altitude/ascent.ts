@@ -4,6 +4,8 @@ import type { AltitudeFusion } from './altitudeFusion';
 
 /** A change of direction counts once it reaches this height. */
 const BAROMETER_HYSTERESIS_M = 3;
+/** A smoothed height approaches its final value forever. Smaller steps are not progress. */
+const RESOLUTION_M = 0.05;
 /** GPS altitude wanders for minutes, and farther on a receiver with more short-term noise. */
 const GPS_HYSTERESIS_PER_NOISE = 28;
 const GPS_HYSTERESIS_RANGE_M: NumberRange = { min: 10, max: 25 };
@@ -15,9 +17,9 @@ const MAX_DRIFT_M_PER_H = 9;
 /** Sums climbs with hysteresis. After a reversal, the total follows the extreme. */
 export interface AscentCounter {
   direction: 'up' | 'down' | 'level';
-  /** The height above the last low. Going up, it is relative to the last high, and so at most 0. */
+  /** The height above the last low. Going up, it is relative to the last high. */
   riseM: number;
-  /** The depth below the last high. Going down, it is relative to the last low, and so at most 0. */
+  /** The depth below the last high. Going down, it is relative to the last low. */
   fallM: number;
   levelDurationMs: number;
   levelClimbM: number;
@@ -50,8 +52,8 @@ export function countClimbM(
   const riseM = counter.riseM + climbM - driftM;
   const fallM = counter.fallM - climbM - driftM;
 
-  const isAscent = direction === 'up' ? riseM > 0 : riseM >= hysteresisM;
-  const isDescent = direction === 'down' ? fallM > 0 : fallM >= hysteresisM;
+  const isAscent = direction === 'up' ? riseM >= RESOLUTION_M : riseM >= hysteresisM;
+  const isDescent = direction === 'down' ? fallM >= RESOLUTION_M : fallM >= hysteresisM;
   if (isAscent || isDescent) {
     counter.direction = isAscent ? 'up' : 'down';
     counter.riseM = 0;

@@ -31,7 +31,7 @@ export function fusePressure(
   const isGap = intervalMs > MAX_GAP_MS;
   const isAtRest = motionMs < Math.min(intervalMs / 2, MAX_WAKE_UP_MS);
   const scaledM =
-    filterPressure(barometer, pressureHPa, measuredAt, isStandingStill) *
+    filterPressure(barometer, pressureHPa, measuredAt, { isStandingStill, isInterrupted }) *
     fusion.temperatureScale.scale;
   // The barometer overrules GPS after a short outage. After a long one, it includes the weather.
   const changeM = isGap && source === 'gps' ? 0 : scaledM - (outage?.climbM ?? 0);
@@ -56,7 +56,14 @@ function startBarometer(
   measuredAt: number,
 ): AltitudeChange {
   fusion.barometer = createPressureFilter(pressureHPa, measuredAt);
-  if (fusion.offsetM !== null) return NO_ALTITUDE_CHANGE;
+  if (fusion.offsetM !== null) {
+    const isObsolete =
+      measuredAt - (fusion.gps?.lastMeasurement.measuredAt ?? measuredAt) > MAX_GAP_MS;
+    return {
+      ...NO_ALTITUDE_CHANGE,
+      isReinitialized: isObsolete && reinitializeOffset(fusion, measuredAt),
+    };
+  }
   // The standard atmosphere gives the altitude until a fix arrives.
   fusion.offsetM = fusion.barometer.heightM;
   return { ...NO_ALTITUDE_CHANGE, correctionM: fusion.offsetM };

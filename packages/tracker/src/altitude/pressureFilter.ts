@@ -24,6 +24,14 @@ const STANDSTILL_SMOOTHING_MS = 10 * MINUTE_MS;
 const WINDY_NOISE_M = 0.7;
 /** About 1 hPa in the mountains. A larger change is a climb that is too steep for GPS to notice. */
 const MAX_WIND_ERROR_M = 12;
+/** Averages a gust of 1 hPa down to the climb rate of a pedestrian. */
+const CLIMB_RATE_SMOOTHING_MS = 15 * SECOND_MS;
+
+interface PressureContext {
+  isStandingStill: boolean;
+  /** A Pause or a ride ended, so the lag of the filter must not carry its climb into the walk. */
+  isInterrupted: boolean;
+}
 
 /** All heights are standard-atmosphere altitudes. */
 export interface PressureFilter {
@@ -33,6 +41,9 @@ export interface PressureFilter {
   window: { heightM: number; measuredAt: number }[];
   noise: NoiseEstimation;
   gustFilter: GustFilter;
+  /** The recent rate of change of the median, which includes the changes held back as gusts. */
+  climbRateMps: number;
+  medianM: number;
   /** The output of the filter. */
   heightM: number;
 }
@@ -46,6 +57,8 @@ export function createPressureFilter(pressureHPa: number, measuredAt: number): P
     window: [{ heightM, measuredAt }],
     noise: createNoiseEstimation(heightM, measuredAt),
     gustFilter: createGustFilter(heightM),
+    climbRateMps: 0,
+    medianM: heightM,
     heightM,
   };
 }
@@ -55,17 +68,19 @@ export function filterPressure(
   filter: PressureFilter,
   pressureHPa: number,
   measuredAt: number,
-  isStandingStill: boolean,
+  { isStandingStill, isInterrupted }: PressureContext,
 ): number {
   const intervalMs = measuredAt - filter.measuredAt;
   filter.pressureHPa = pressureHPa;
   filter.measuredAt = measuredAt;
+  if (isInterrupted) filter.window = [];
   filter.window = filter.window.filter((entry) => measuredAt - entry.measuredAt < MEDIAN_WINDOW_MS);
   filter.window.push({ heightM: convertPressureToAltitudeM(pressureHPa), measuredAt });
   const medianM = computeMedian(filter.window.map((entry) => entry.heightM));
+  updateClimbRate(filter, medianM, intervalMs);
 
   const isWarmingUp = measuredAt - filter.startedAt < WARM_UP_MS;
-  if (isWarmingUp || intervalMs > BAROMETER_TIMEOUT_MS) {
+  if (isWarmingUp || isInterrupted || intervalMs > BAROMETER_TIMEOUT_MS) {
     const jumpM = medianM - filter.heightM;
     filter.heightM = medianM;
     filter.gustFilter = createGustFilter(medianM);
@@ -79,6 +94,13 @@ export function filterPressure(
   const changeM = computeSmoothingGain(intervalMs, smoothingMs) * (heightM - filter.heightM);
   filter.heightM += changeM;
   return changeM;
+}
+
+function updateClimbRate(filter: PressureFilter, medianM: number, intervalMs: number): void {
+  const rateMps = ((medianM - filter.medianM) * SECOND_MS) / intervalMs;
+  const gain = computeSmoothingGain(intervalMs, CLIMB_RATE_SMOOTHING_MS);
+  filter.climbRateMps += gain * (rateMps - filter.climbRateMps);
+  filter.medianM = medianM;
 }
 
 function selectSmoothingMs(

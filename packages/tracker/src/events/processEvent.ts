@@ -1,12 +1,15 @@
 import { resumeAltitude } from '../altitude/altitudeFusion';
 import { MINUTE_MS, SECOND_MS } from '../durations';
 import { createSignalMonitor } from '../indoor/signalLoss';
+import { updateGpsProbe } from '../motion/gpsProbe';
+import { createMotionDetection } from '../motion/motionDetection';
+import { createSpeedEstimation } from '../motion/speedEstimation';
 import { detectVehicleFromActivity, expireRide } from '../motion/vehicleDetection';
 import { createPath } from '../position/path';
 import { endSegment, flushFootprint } from '../recording/Recorder';
 import type { MeasuredMovement } from '../recording/Sample';
 import { getInterruption, updateTrackingState } from '../stateMachine';
-import type { TrackerEvent } from '../TrackerEvent';
+import type { Activity, TrackerEvent } from '../TrackerEvent';
 import type { EventContext, TrackerState } from '../TrackerState';
 import { advanceTime } from './advanceTime';
 import { applyAltitudeChange } from './applyAltitudeChange';
@@ -22,6 +25,8 @@ const TOTALS_SAVE_INTERVAL_MS = 30 * SECOND_MS;
 const STOP_DURATION_MS = 5 * SECOND_MS;
 /** Keeps the stored pressure recent enough to tell weather from travel after a restart. */
 const CHECKPOINT_INTERVAL_MS = 10 * MINUTE_MS;
+/** A shorter ride is a false `automotive` report, which must not end the segment group. */
+const MIN_RIDE_DURATION_MS = 30 * SECOND_MS;
 
 export function processEvent(context: EventContext, event: TrackerEvent): void {
   validateEvent(event);
@@ -34,11 +39,13 @@ export function processEvent(context: EventContext, event: TrackerEvent): void {
   const movement = applyEvent(context, event);
   const interruption = getInterruption(state);
   if (interruption !== previousInterruption) {
-    if (interruption) beginInterruption(state, interruption);
+    if (previousInterruption === 'vehicle') endRide(state);
+    if (interruption) beginInterruption(state);
     else endInterruption(context);
   }
   updateTrackingState(state);
   routeMovement(context, movement);
+  scheduleGpsProbe(state);
 
   if (state.trackingState !== previousTrackingState) {
     outputs.push({ type: 'trackingStateChanged', trackingState: state.trackingState });
@@ -60,8 +67,7 @@ function applyEvent(context: EventContext, event: TrackerEvent): MeasuredMovemen
     case 'pressure':
       return processPressure(context, event);
     case 'activity':
-      state.activity = event.confidence === 'low' ? 'unknown' : event.activity;
-      detectVehicleFromActivity(state.vehicle, state.activity);
+      applyActivity(state, event.confidence === 'low' ? 'unknown' : event.activity);
       return null;
     default:
       processCommand(context, event);
@@ -69,17 +75,41 @@ function applyEvent(context: EventContext, event: TrackerEvent): MeasuredMovemen
   }
 }
 
-function beginInterruption(state: TrackerState, reason: 'pause' | 'vehicle'): void {
+function applyActivity(state: TrackerState, activity: Activity): void {
+  // Only movement after this report may contradict it.
+  if (activity === 'stationary' && state.activity !== 'stationary') {
+    state.speed = createSpeedEstimation();
+    state.motion = createMotionDetection();
+  }
+  state.activity = activity;
+  detectVehicleFromActivity(state.vehicle, activity);
+}
+
+function beginInterruption(state: TrackerState): void {
+  state.interruptedAt = state.clock.now;
   state.sampleBuffer = [];
   state.path = createPath();
   state.signal = createSignalMonitor(state.clock.now);
-  endSegment(state.recorder, reason);
+  endSegment(state.recorder, 'pause');
+}
+
+function endRide({ clock, interruptedAt, recorder }: TrackerState): void {
+  if (clock.now - interruptedAt >= MIN_RIDE_DURATION_MS) endSegment(recorder, 'vehicle');
 }
 
 function endInterruption(context: EventContext): void {
   const { state } = context;
   state.path = createPath();
   applyAltitudeChange(context, resumeAltitude(state.altitude, state.clock.now));
+}
+
+function scheduleGpsProbe(state: TrackerState): void {
+  const { clock, fixValidation, lastMotionAt, motion, probe, vehicle } = state;
+  const restStartedAt = Math.max(
+    lastMotionAt ?? fixValidation.runStartedAt,
+    vehicle.lastEvidenceAt,
+  );
+  updateGpsProbe(probe, clock.now, motion.lastConclusiveFixAt, restStartedAt);
 }
 
 function isSaveDue({ clock, lastOutputAt, recorder }: TrackerState, event: TrackerEvent): boolean {

@@ -14,11 +14,7 @@ import type { EventContext, TrackerState } from '../TrackerState';
 const SETTLING_DURATION_MS = 20 * SECOND_MS;
 
 /** Records `movement`, or buffers it while it is unclear whether the user is under way. */
-export function routeMovement(
-  context: EventContext,
-
-  movement: MeasuredMovement | null,
-): void {
+export function routeMovement(context: EventContext, movement: MeasuredMovement | null): void {
   const { state } = context;
   const { now, offsetMs } = state.clock;
   const measuredAt = movement?.measuredAt ?? now;
@@ -49,8 +45,7 @@ function canBuffer(state: TrackerState, measuredAt: number): boolean {
   return interruption === 'vehicle' ? isCurrent(state.path.position, measuredAt) : !interruption;
 }
 
-function createSample(state: TrackerState, movement: MeasuredMovement): Sample {
-  const { measuredAt } = movement;
+function createSample(state: TrackerState, { measuredAt, ...movement }: MeasuredMovement): Sample {
   const { altitude, path, signal } = state;
   const barometer = getLiveBarometer(altitude, measuredAt);
   const gpsAltitude = altitude.gps?.lastMeasurement ?? null;
@@ -66,9 +61,7 @@ function createSample(state: TrackerState, movement: MeasuredMovement): Sample {
     speedMps: isCurrent(path.position, measuredAt) ? path.position.speedMps : null,
     floor: (barometer && signal.loss?.floorEstimate?.floor) ?? null,
     isMovingWithoutSignal: signal.loss !== null && isSelfPropelled(state.activity),
-    distanceM: movement.distanceM,
-    climbM: movement.climbM,
-    floorChange: movement.floorChange,
+    ...movement,
   };
 }
 

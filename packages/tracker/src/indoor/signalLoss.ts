@@ -8,6 +8,9 @@ import { createFloorEstimate, updateFloor, type FloorEstimate } from './floors';
 const SIGNAL_H_ACC_M = 50;
 const SIGNAL_TIMEOUT_MS = MINUTE_MS;
 const RECOVERY_FIX_COUNT = 3;
+/** A hiker in a gorge leaves this radius around the last signal within `ENTRANCE_TIMEOUT_MS`. */
+const ENTRANCE_RADIUS_M = 50;
+const ENTRANCE_TIMEOUT_MS = 3 * MINUTE_MS;
 /** Larger than nearly every building. */
 const MAX_INDOOR_TRAVEL_M = 300;
 /** About 30 floors. People take the elevator for more. */
@@ -19,6 +22,8 @@ const MAX_WALKED_STEP_M = 0.6;
 interface SignalLoss {
   entryPosition: Position | null;
   walkedClimbM: number;
+  /** Climbed floors that can still turn out to be the slope of a gorge. */
+  unconfirmedFloorCount: number;
   /** The distance or the climb is too large for a building. */
   isOutdoors: boolean;
   /** Null outdoors and without a barometer. */
@@ -27,6 +32,7 @@ interface SignalLoss {
 
 export interface SignalMonitor {
   lastSignalAt: number;
+  lastSignalPosition: Position | null;
   goodFixCount: number;
   /** The height above the last good fix. By the timeout, most people are already upstairs. */
   climbSinceGoodFixM: number;
@@ -34,11 +40,20 @@ export interface SignalMonitor {
 }
 
 export function createSignalMonitor(now: number): SignalMonitor {
-  return { lastSignalAt: now, goodFixCount: 0, climbSinceGoodFixM: 0, loss: null };
+  return {
+    lastSignalAt: now,
+    lastSignalPosition: null,
+    goodFixCount: 0,
+    climbSinceGoodFixM: 0,
+    loss: null,
+  };
 }
 
 export function monitorFix(monitor: SignalMonitor, fix: MeasuredFix, now: number): void {
-  if (fix.hAccM <= SIGNAL_H_ACC_M) monitor.lastSignalAt = now;
+  if (fix.hAccM <= SIGNAL_H_ACC_M) {
+    monitor.lastSignalAt = now;
+    monitor.lastSignalPosition = fix;
+  }
   if (fix.hAccM <= GOOD_H_ACC_M) {
     monitor.goodFixCount += 1;
     monitor.climbSinceGoodFixM = 0;
@@ -76,19 +91,39 @@ export function monitorClimb(
   return updateFloor(loss.floorEstimate, climbM, floorHeightM, now);
 }
 
-export function detectSignalLoss(
+/** Returns the floors to add to the total. They are withheld until `position` shows a building. */
+export function countFloorsClimbed(
   monitor: SignalMonitor,
-  position: Position | null,
-  now: number,
-): void {
+  floorChange: number,
+  position: MeasuredFix | null,
+): number {
+  const { loss } = monitor;
+  if (!loss || loss.isOutdoors) return 0;
+  const floorCount = loss.unconfirmedFloorCount + Math.max(0, floorChange);
+  const isConfirmed = !position || indicatesBuilding(position, loss, monitor.lastSignalAt);
+  loss.unconfirmedFloorCount = isConfirmed ? 0 : floorCount;
+  return isConfirmed ? floorCount : 0;
+}
+
+export function detectSignalLoss(monitor: SignalMonitor, now: number): void {
   if (monitor.loss || now - monitor.lastSignalAt < SIGNAL_TIMEOUT_MS) return;
   monitor.goodFixCount = 0;
   monitor.loss = {
-    entryPosition: position,
+    entryPosition: monitor.lastSignalPosition,
     walkedClimbM: 0,
+    unconfirmedFloorCount: 0,
     isOutdoors: false,
     floorEstimate: null,
   };
+}
+
+/** The user stayed near the entrance or returned to it, or no poor fix shows otherwise. */
+function indicatesBuilding(position: MeasuredFix, loss: SignalLoss, lastSignalAt: number): boolean {
+  const isConclusive =
+    position.hAccM <= SIGNAL_H_ACC_M || position.measuredAt - lastSignalAt >= ENTRANCE_TIMEOUT_MS;
+  return (
+    isConclusive && estimateDistanceM(loss.entryPosition ?? position, position) <= ENTRANCE_RADIUS_M
+  );
 }
 
 function markOutdoors(loss: SignalLoss): void {

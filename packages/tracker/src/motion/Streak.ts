@@ -1,7 +1,7 @@
 import { SECOND_MS } from '../durations';
 
 /** A condition is not assumed to have held during a longer gap between fixes. */
-const MAX_FIX_INTERVAL_MS = 30 * SECOND_MS;
+export const MAX_FIX_INTERVAL_MS = 30 * SECOND_MS;
 
 /** Consecutive fixes that satisfy a condition. */
 export interface Streak {

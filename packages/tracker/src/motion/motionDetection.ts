@@ -1,4 +1,4 @@
-import { MINUTE_MS, SECOND_MS } from '../durations';
+import { MAX_GAP_MS, MINUTE_MS, SECOND_MS } from '../durations';
 import { estimateDistanceM } from '../geodesy';
 import { GOOD_H_ACC_M, type MeasuredFix } from '../position/MeasuredFix';
 import type { Activity } from '../TrackerEvent';
@@ -10,20 +10,27 @@ const MOTION_SPEED_DURATION_MS = 30 * SECOND_MS;
 const MOTION_DISPLACEMENT_M = 30;
 const DISPLACEMENT_WINDOW_MS = 5 * MINUTE_MS;
 /** 160 m/h: slower than a tired climber, faster than the pressure change of a storm front. */
-const MOTION_CLIMB_M = 8;
+const STARTING_CLIMB_M = 8;
+/** 80 m/h: a climber in deep snow or at high altitude. */
+const CONTINUING_CLIMB_M = 4;
 const CLIMB_WINDOW_MS = 3 * MINUTE_MS;
 
-/** Detects motion from GPS and the barometer, for use while the activity is unknown. */
+interface MeasuredHeight {
+  heightM: number;
+  measuredAt: number;
+}
+
+/** Detects motion from GPS and the barometer. */
 export interface MotionDetection {
-  /** The time of the last good fix that reported a speed. */
-  lastSpeedAt: number;
+  /** The time of the last good fix that reported a speed or showed no displacement. */
+  lastConclusiveFixAt: number;
   speedStreak: Streak | null;
   displacementAnchor: MeasuredFix | null;
-  climbAnchor: { heightM: number; measuredAt: number } | null;
+  climbAnchor: MeasuredHeight | null;
 }
 
 export function createMotionDetection(): MotionDetection {
-  return { lastSpeedAt: 0, speedStreak: null, displacementAnchor: null, climbAnchor: null };
+  return { lastConclusiveFixAt: 0, speedStreak: null, displacementAnchor: null, climbAnchor: null };
 }
 
 export function isSelfPropelled(activity: Activity): boolean {
@@ -35,28 +42,33 @@ export function detectHorizontalMotion(
   fix: MeasuredFix,
   speedMps: number,
 ): boolean {
-  if (fix.hAccM <= GOOD_H_ACC_M && fix.speedMps !== null) detection.lastSpeedAt = fix.measuredAt;
   detection.speedStreak =
     speedMps > MOTION_SPEED_MPS ? extendStreak(detection.speedStreak, fix.measuredAt) : null;
 
   const anchor = (detection.displacementAnchor ??= fix);
-  const isAnchorExpired = fix.measuredAt - anchor.measuredAt > DISPLACEMENT_WINDOW_MS;
+  const anchorAgeMs = fix.measuredAt - anchor.measuredAt;
+  const displacementM = estimateDistanceM(anchor, fix) - anchor.hAccM - fix.hAccM;
+  if (fix.hAccM <= GOOD_H_ACC_M && (fix.speedMps !== null || displacementM <= 0)) {
+    detection.lastConclusiveFixAt = fix.measuredAt;
+  }
   const isMoving =
     getStreakDurationMs(detection.speedStreak) >= MOTION_SPEED_DURATION_MS ||
-    (!isAnchorExpired &&
-      estimateDistanceM(anchor, fix) > MOTION_DISPLACEMENT_M + anchor.hAccM + fix.hAccM);
-  if (isMoving || isAnchorExpired) detection.displacementAnchor = fix;
+    (anchorAgeMs <= MAX_GAP_MS && displacementM > MOTION_DISPLACEMENT_M);
+  if (isMoving || anchorAgeMs > DISPLACEMENT_WINDOW_MS) detection.displacementAnchor = fix;
+  // The climb window starts with the stationary timeout, so that it completes in time.
+  if (isMoving) detection.climbAnchor = null;
   return isMoving;
 }
 
 export function detectVerticalMotion(
   detection: MotionDetection,
-  heightM: number,
-  measuredAt: number,
+  { heightM, measuredAt }: MeasuredHeight,
+  isUnderWay: boolean,
 ): boolean {
   const anchor = detection.climbAnchor;
   const isAnchorValid = anchor !== null && measuredAt - anchor.measuredAt <= CLIMB_WINDOW_MS;
-  const isMoving = isAnchorValid && Math.abs(heightM - anchor.heightM) >= MOTION_CLIMB_M;
+  const minClimbM = isUnderWay ? CONTINUING_CLIMB_M : STARTING_CLIMB_M;
+  const isMoving = isAnchorValid && Math.abs(heightM - anchor.heightM) >= minClimbM;
   if (isMoving || !isAnchorValid) detection.climbAnchor = { heightM, measuredAt };
   return isMoving;
 }

@@ -14,8 +14,14 @@ export function createSpeedEstimation(): SpeedEstimation {
   return { anchor: null, derivedSpeedMps: 0 };
 }
 
-/** Returns the reported speed, or else the speed of the last displacement beyond the fix errors. */
+/**
+ * Returns the reported speed, or else the speed of the last displacement beyond the fix errors.
+ * Some receivers always report 0, so that value holds only until a displacement contradicts it.
+ */
 export function estimateSpeedMps(estimation: SpeedEstimation, fix: MeasuredFix): number {
+  if (fix.speedMps === 0 && estimation.anchor?.speedMps !== 0) {
+    Object.assign(estimation, createSpeedEstimation());
+  }
   const anchor = (estimation.anchor ??= fix);
   const baselineMs = fix.measuredAt - anchor.measuredAt;
   if (baselineMs >= MIN_BASELINE_MS) {
@@ -29,5 +35,5 @@ export function estimateSpeedMps(estimation: SpeedEstimation, fix: MeasuredFix):
       estimation.derivedSpeedMps = Math.min(estimation.derivedSpeedMps, maxSpeedMps);
     }
   }
-  return fix.speedMps ?? estimation.derivedSpeedMps;
+  return fix.speedMps !== null && fix.speedMps > 0 ? fix.speedMps : estimation.derivedSpeedMps;
 }

@@ -7,8 +7,6 @@ import { advanceOdometer, createOdometer, type Odometer } from './odometer';
 
 /** A slower displacement is drift of the position error. */
 const MIN_SPEED_MPS = 0.15;
-/** Applies while the receiver reports standstill, which some also do during a slow walk. */
-const MIN_CONTRADICTED_SPEED_MPS = 0.3;
 /** A detour is a turn when it exceeds this multiple of the jitter. */
 const DETOUR_PER_JITTER = 12;
 /** From the resolution of a receiver to the jitter that is left after smoothing. */
@@ -52,7 +50,7 @@ export function countDistanceM(
   const displacementM = estimateDistanceM(anchor, fix);
   const speedMps = (displacementM * SECOND_MS) / (fix.measuredAt - anchor.measuredAt);
   const reportsStandstill = fix.speedMps !== null && fix.speedMps < MIN_SPEED_MPS;
-  const isFastEnough = speedMps >= (reportsStandstill ? MIN_CONTRADICTED_SPEED_MPS : MIN_SPEED_MPS);
+  const isFastEnough = speedMps >= MIN_SPEED_MPS;
 
   if (displacementM >= anchor.hAccM + fix.hAccM) {
     counter.anchor = fix;

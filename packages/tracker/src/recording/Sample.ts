@@ -7,7 +7,15 @@ interface Movement {
   climbM: number;
   /** The change of the settled floor. */
   floorChange: number;
+  floorsClimbed: number;
 }
+
+export const NO_MOVEMENT: Readonly<Movement> = {
+  distanceM: 0,
+  climbM: 0,
+  floorChange: 0,
+  floorsClimbed: 0,
+};
 
 export interface MeasuredMovement extends Movement {
   measuredAt: number;

@@ -31,15 +31,14 @@ export function createMovementCounter(): MovementCounter {
 
 /** Returns what `sample` adds to the totals, or null when it shows no progress. */
 export function countMovement(counter: MovementCounter, sample: Sample): Totals | null {
-  const { t, distanceM, floorChange } = sample;
+  const { t, distanceM, floorChange, floorsClimbed } = sample;
   const intervalMs = Math.max(0, t - (counter.lastSampleT ?? t));
   if (intervalMs > MAX_REST_MS) Object.assign(counter, createMovementCounter());
   counter.lastSampleT = Math.max(counter.lastSampleT ?? t, t);
   const lastProgressT = (counter.lastProgressT ??= t);
   const climbM = countClimbM(counter.ascentCounter, sample.climbM, intervalMs, sample.hysteresisM);
-  if (distanceM === 0 && climbM === 0 && floorChange === 0 && !sample.isMovingWithoutSignal) {
-    return null;
-  }
+  const hasProgress = distanceM > 0 || climbM !== 0 || floorChange !== 0 || floorsClimbed > 0;
+  if (!hasProgress && !sample.isMovingWithoutSignal) return null;
 
   counter.lastProgressT = Math.max(lastProgressT, t);
   const walkingTimeMs = Math.round((distanceM / SLOW_WALKING_SPEED_MPS) * SECOND_MS);
@@ -49,6 +48,6 @@ export function countMovement(counter: MovementCounter, sample: Sample): Totals 
     ascentM: addToScaledSum(counter.ascentSum, Math.max(0, climbM), sample.temperatureScale),
     descentM: addToScaledSum(counter.descentSum, Math.max(0, -climbM), sample.temperatureScale),
     movingTimeMs: Math.min(counter.lastProgressT - lastProgressT, maxMovingTimeMs),
-    floorsClimbed: Math.max(0, floorChange),
+    floorsClimbed,
   };
 }

@@ -1,6 +1,6 @@
 import { MAX_GAP_MS } from '../durations';
 import type { UncertainPosition } from '../position/MeasuredFix';
-import { addTotals, ZERO_TOTALS } from '../totals';
+import { addTotals, copyTotals, ZERO_TOTALS } from '../totals';
 import type {
   RecordedFootprint,
   RecordedPoint,
@@ -123,7 +123,6 @@ function createPoint(
   position: UncertainPosition,
   segmentStartReason: SegmentStartReason | null,
 ): RecordedPoint {
-  const { distanceM, ascentM, descentM, movingTimeMs, floorsClimbed } = recorder.segmentEndTotals;
   return {
     pointIndex: footprint.pointCount,
     t: sample.t,
@@ -138,7 +137,7 @@ function createPoint(
     floor: sample.floor,
     segmentIndex: segmentStartReason ? footprint.segmentCount : footprint.segmentCount - 1,
     segmentStartReason,
-    cumulative: { distanceM, ascentM, descentM, movingTimeMs, floorsClimbed },
+    cumulative: copyTotals(recorder.segmentEndTotals),
   };
 }
 

@@ -1,8 +1,8 @@
-import { SECOND_MS } from '../durations';
+import { MINUTE_MS, SECOND_MS } from '../durations';
 import type { Sample } from './Sample';
 
-/** Covers the lag of activity detection and of the speed rule. */
-const BUFFER_DURATION_MS = 90 * SECOND_MS;
+/** Covers the lag of activity detection and of the rules for slow climbs. */
+const BUFFER_DURATION_MS = 3 * MINUTE_MS;
 /** Samples within one interval are merged, which bounds the size of the state. */
 const BUFFER_INTERVAL_MS = 5 * SECOND_MS;
 /** Above the noise of the filtered altitude. */
@@ -26,6 +26,7 @@ export function bufferSample(buffer: Sample[], sample: Sample): void {
     distanceM: last.distanceM + sample.distanceM,
     climbM: last.climbM + sample.climbM,
     floorChange: last.floorChange + sample.floorChange,
+    floorsClimbed: last.floorsClimbed + sample.floorsClimbed,
   };
 }
 
