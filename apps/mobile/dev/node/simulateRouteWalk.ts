@@ -59,9 +59,13 @@ function simulateGuidedWalk(
   return samples;
 }
 
-/** Walks the whole route with rests and GPS noise, and returns one sample per fix. */
-export function simulateRouteWalk(index: RouteIndex, seed: number): GuidedSample[] {
-  const points = listPathPoints(index);
+/** Walks all of `trail` with rests and GPS noise, guided by `index`. Returns one sample per fix. */
+export function simulateRouteWalk(
+  index: RouteIndex,
+  seed: number,
+  trail: RouteIndex = index,
+): GuidedSample[] {
+  const points = listPathPoints(trail);
   const legs: Leg[] = [];
   for (let offset = 0; offset < points.length; offset += VERTICES_BETWEEN_RESTS) {
     legs.push(REST, {

@@ -3,6 +3,7 @@ import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { AppServices } from '../../AppServices';
 import { useServices } from '../../ServicesContext';
 import { describeStats } from '../../ui/describeStats';
 import { Icon, type IconName } from '../../ui/Icon';
@@ -11,45 +12,12 @@ import { Text } from '../../ui/Text';
 import { type ColorName, RADIUS, SPACING } from '../../ui/theme';
 import { useTheme } from '../../ui/ThemeContext';
 import { Touchable } from '../../ui/Touchable';
+import { useObservedWhileVisible } from '../../ui/useObservedWhileVisible';
 import { useLivePosition } from '../tracking/useLivePosition';
 import { listWaypointStats } from '../waypoints/listWaypointStats';
 import { describeFixProblem } from './describeFixProblem';
 import { describeGuidance } from './describeGuidance';
 import { listNavigationStats } from './listNavigationStats';
-
-/** The Now screen's summary of the target waypoint or the followed route. */
-export const NavigationCard = observer(function NavigationCard(): ReactElement | null {
-  const services = useServices();
-  const { guidance, routeName } = services.navigation;
-  const waypoint = services.waypoints.target;
-
-  if (waypoint) {
-    return (
-      <Card
-        href={`/waypoints/${waypoint.id}`}
-        icon="location"
-        color="info"
-        name={waypoint.name}
-        status={describeFixProblem(services) ?? 'Waypoint'}
-        stats={listWaypointStats(services, waypoint)}
-      />
-    );
-  }
-  if (!guidance || routeName === null) return null;
-  const isOffRoute = guidance.phase === 'offRoute';
-  return (
-    <Card
-      href="/routes/following"
-      icon={isOffRoute ? 'warning' : 'navigate'}
-      color={isOffRoute ? 'danger' : 'info'}
-      name={routeName}
-      status={
-        describeFixProblem(services) ?? describeGuidance(guidance, services.settings.formatter)
-      }
-      stats={listNavigationStats(services)}
-    />
-  );
-});
 
 interface CardProps {
   href: Href;
@@ -58,6 +26,38 @@ interface CardProps {
   name: string;
   status: string;
   stats: readonly Stat[];
+}
+
+/** The Now screen's summary of the target waypoint or the followed route. */
+export const NavigationCard = observer(function NavigationCard(): ReactElement | null {
+  const services = useServices();
+  const cardProps = useObservedWhileVisible(() => getCardProps(services));
+  return cardProps && <Card {...cardProps} />;
+});
+
+function getCardProps(services: AppServices): CardProps | null {
+  const waypoint = services.waypoints.target;
+  if (waypoint) {
+    return {
+      href: `/waypoints/${waypoint.id}`,
+      icon: 'location',
+      color: 'info',
+      name: waypoint.name,
+      status: describeFixProblem(services) ?? 'Waypoint',
+      stats: listWaypointStats(services, waypoint),
+    };
+  }
+  const { guidance, routeName } = services.navigation;
+  if (!guidance || routeName === null) return null;
+  const isOffRoute = guidance.phase === 'offRoute';
+  return {
+    href: '/routes/following',
+    icon: isOffRoute ? 'warning' : 'navigate',
+    color: isOffRoute ? 'danger' : 'info',
+    name: routeName,
+    status: describeFixProblem(services) ?? describeGuidance(guidance, services.settings.formatter),
+    stats: listNavigationStats(services),
+  };
 }
 
 function Card({ href, icon, color, name, status, stats }: CardProps): ReactElement {

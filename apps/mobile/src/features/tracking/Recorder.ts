@@ -66,6 +66,7 @@ export class Recorder {
     try {
       this.storage.database.withTransactionSync(() => {
         modify();
+        this.storage.navigation.deleteOrphanedRoute();
         this.writeOutputs(
           dates.flatMap((date) =>
             this.tracker.processEvent({ type: 'footprintDeleted', t: nowMs, date }),

@@ -25,7 +25,7 @@ export const DownloadMapRow = observer(function DownloadMapRow({
   const { offlineMaps, settings } = useServices();
   const runAction = useRunAction();
   const bounds = useMemo(() => buildLineGeometry(vertices).bounds, [vertices]);
-  if (!bounds || !offlineMaps.hasTileServer) return null;
+  if (!bounds) return null;
   if (offlineMaps.isAreaDownloaded(bounds)) {
     return <ListRow icon="checkmark-circle" color="positive" title="Map downloaded" />;
   }
@@ -38,7 +38,7 @@ export const DownloadMapRow = observer(function DownloadMapRow({
 
   function startDownload(): void {
     // Free space can have changed since the render. The download screen explains a refusal.
-    if (offlineMaps.estimateDownload(area).result === 'allowed') {
+    if (offlineMaps.hasTileServer && offlineMaps.estimateDownload(area).result === 'allowed') {
       offlineMaps.startDownload(area, name);
     } else {
       router.push(downloadScreenHref);

@@ -9,6 +9,7 @@ import { EmptyState } from '../../../ui/EmptyState';
 import { navigateBack } from '../../../ui/navigateBack';
 import { Screen } from '../../../ui/Screen';
 import { Section } from '../../../ui/Section';
+import { useObservedWhileVisible } from '../../../ui/useObservedWhileVisible';
 import { useRunAction } from '../../../ui/useRunAction';
 import { useLivePosition } from '../../tracking/useLivePosition';
 import { describeAlertProblem } from '../describeAlertProblem';
@@ -23,7 +24,12 @@ export const FollowingScreen = observer(function FollowingScreen(): ReactElement
   const services = useServices();
   const runAction = useRunAction();
   const { navigation } = services;
-  const { guidance, routeName, session } = navigation;
+  const { routeName, session } = navigation;
+  const { guidance, fixProblem, stats } = useObservedWhileVisible(() => ({
+    guidance: navigation.guidance,
+    fixProblem: describeFixProblem(services),
+    stats: listNavigationStats(services),
+  }));
   const { formatter } = services.settings;
 
   if (!session || !guidance || routeName === null) {
@@ -62,12 +68,12 @@ export const FollowingScreen = observer(function FollowingScreen(): ReactElement
       <Banner
         icon={isOffRoute ? 'warning' : 'navigate'}
         color={isOffRoute ? 'danger' : 'info'}
-        title={describeFixProblem(services) ?? describeGuidance(guidance, formatter)}
+        title={fixProblem ?? describeGuidance(guidance, formatter)}
         message={describeAlertProblem(services) ?? undefined}
       />
       <RouteOverview
         vertices={vertices}
-        stats={[...listNavigationStats(services), doneStat]}
+        stats={[...stats, doneStat]}
         location={session.index.getLocationAt(guidance.progressM)}
       />
       <Section>

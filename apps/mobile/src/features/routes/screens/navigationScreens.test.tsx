@@ -86,6 +86,17 @@ it('starts Backtrack with one tap', async () => {
   expect(screen.getByLabelText(/^Backtrack, On route/)).toBeOnTheScreen();
 });
 
+it('does not render the card for fixes in the background', async () => {
+  phone.services.navigation.startBacktrack();
+  await renderApp(phone);
+  await act(() => phone.platform.deviceState.updateState({ isForeground: false }));
+
+  await act(() => phone.simulateLegs({ type: 'walk', distanceM: 100, bearingDeg: 90 }));
+
+  expect(phone.services.navigation.guidance.phase).toBe('offRoute');
+  expect(screen.getByLabelText(/^Backtrack, On route/)).toBeOnTheScreen();
+});
+
 it('removes the card from Now when following stops', async () => {
   phone.services.navigation.startBacktrack();
   await renderApp(phone);
