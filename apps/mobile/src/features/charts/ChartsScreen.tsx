@@ -10,6 +10,7 @@ import { EmptyState } from '../../ui/EmptyState';
 import { formatDate } from '../../ui/formatTime';
 import { Screen } from '../../ui/Screen';
 import { StatGrid } from '../../ui/StatGrid';
+import { useObservedWhileVisible } from '../../ui/useObservedWhileVisible';
 import { listSummaryStats } from '../history/listSummaryStats';
 import { ScrubChart } from './ScrubChart';
 
@@ -29,11 +30,16 @@ function FootprintChart(props: {
 export const ChartsScreen = observer(function ChartsScreen(): ReactElement {
   const { footprints, settings, time } = useServices();
   const { formatter } = settings;
-  const newestFootprints = footprints.listFootprints(PICKER_FOOTPRINT_COUNT);
+  const newestFootprints = useObservedWhileVisible(() =>
+    footprints.listFootprints(PICKER_FOOTPRINT_COUNT),
+  );
   const { date = newestFootprints[0]?.date ?? time.todayDate } = useLocalSearchParams<{
     date?: string;
   }>();
-  const footprint = footprints.findByDate(date);
+  const footprint = useObservedWhileVisible(() => footprints.findByDate(date));
+  const points = useObservedWhileVisible(() =>
+    footprint ? footprints.getPoints(footprint.id) : [],
+  );
   const options = newestFootprints.map((option) => ({
     value: option.date,
     title:
@@ -60,11 +66,7 @@ export const ChartsScreen = observer(function ChartsScreen(): ReactElement {
       />
       {footprint ? (
         <>
-          <FootprintChart
-            key={footprint.id}
-            footprint={footprint}
-            points={footprints.getPoints(footprint.id)}
-          />
+          <FootprintChart key={footprint.id} footprint={footprint} points={points} />
           <StatGrid stats={listSummaryStats(footprint, formatter)} />
         </>
       ) : (

@@ -3,13 +3,13 @@ import { useLocalSearchParams } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import { useDeferredValue, useState, type ReactElement } from 'react';
 
-import { useServices } from '../../ServicesContext';
 import type { Footprint, TrackPoint } from '../../storage/Footprint';
 import { Button } from '../../ui/Button';
 import { Screen } from '../../ui/Screen';
 import { createFullRange, type PointRange } from '../charts/PointRange';
 import { RangeChart } from '../charts/RangeChart';
 import { MissingFootprintScreen } from '../history/detail/MissingFootprintScreen';
+import { useFootprintTrack } from '../history/detail/useFootprintTrack';
 import { ExportPreview } from './ExportPreview';
 import { HideEndsSwitch } from './HideEndsSwitch';
 import { RangeSummary } from './RangeSummary';
@@ -53,12 +53,11 @@ function ExportForm({ footprint, points, initialRange }: ExportFormProps): React
 
 /** Exports part of the footprint `id`. The `walkIndex` parameter preselects one walk. */
 export const ExportScreen = observer(function ExportScreen(): ReactElement {
-  const { footprints } = useServices();
   const { id, walkIndex } = useLocalSearchParams<{ id: string; walkIndex?: string }>();
-  const footprint = footprints.findById(id);
-  if (!footprint) return <MissingFootprintScreen />;
+  const track = useFootprintTrack(id);
+  if (!track) return <MissingFootprintScreen />;
 
-  const points = footprints.getPoints(id);
+  const { footprint, points } = track;
   const walk = walkIndex ? groupSegments(footprint, points)[Number(walkIndex)] : undefined;
   return <ExportForm footprint={footprint} points={points} initialRange={walk} />;
 });

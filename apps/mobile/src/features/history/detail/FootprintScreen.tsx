@@ -17,17 +17,18 @@ import { listDetailStats } from './listDetailStats';
 import { MissingFootprintScreen } from './MissingFootprintScreen';
 import { RenameButton } from './RenameButton';
 import { TrackOverview } from './TrackOverview';
+import { useFootprintTrack } from './useFootprintTrack';
 import { WalkList } from './WalkList';
 
 export const FootprintScreen = observer(function FootprintScreen(): ReactElement {
-  const { footprints, settings } = useServices();
+  const { settings } = useServices();
   const { id } = useLocalSearchParams<{ id: string }>();
   const exportFootprints = useExportFootprints();
-  const footprint = footprints.findById(id);
-  if (!footprint) return <MissingFootprintScreen />;
+  const track = useFootprintTrack(id);
+  if (!track) return <MissingFootprintScreen />;
 
   const { formatter } = settings;
-  const points = footprints.getPoints(id);
+  const { footprint, points } = track;
   const walks = groupSegments(footprint, points);
   const date = formatDate(footprint.date, formatter.locale);
   const times = formatTimeRange(footprint, footprint.utcOffsetMin, formatter.locale);

@@ -31,7 +31,7 @@ const ListHeader = observer(function ListHeader(): ReactElement | null {
         <Banner
           icon="funnel"
           title="Days with only short walks are hidden"
-          message={`A short walk is under ${distance} and climbs less than ${ascent}. Totals include them.`}
+          message={`Under ${distance} and under ${ascent} of ascent. Totals include them.`}
         />
       )}
       {!history.trip.isActive && <PeriodTotals />}
