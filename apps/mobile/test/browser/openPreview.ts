@@ -29,7 +29,9 @@ export async function openPreview(
   await page.routeWebSocket(/\/(hot|message)\b/, () => undefined);
 
   const errors: string[] = [];
-  page.on('console', (message) => message.type() === 'error' && errors.push(message.text()));
+  page.on('console', (message) => {
+    if (message.type() === 'error') errors.push(`${message.text()} at ${message.location().url}`);
+  });
   page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
 
   const launchFailure = new Promise<never>((_, reject) => {

@@ -3,14 +3,14 @@ import type { Page } from 'playwright-core';
 
 import { LANDMARKS } from '../../dev/simulation/landmarks';
 import { PREVIEW_SCENARIOS } from '../../dev/simulation/previewScenarios';
-import { advanceTime, pickFile, pressButton } from './previewActions';
+import { advanceTime, navigateTo, pickFile, pressButton } from './previewActions';
 
 export interface ScreenshotStep {
   name: string;
   /** Without it, the step continues on the screen of the previous one. */
   href?: string;
   prepare?: (page: Page) => Promise<unknown>;
-  /** Text that shows that the screen is in the intended state. */
+  /** Case-sensitive text that shows that the screen is in the intended state. */
   expectedText: string;
 }
 
@@ -56,6 +56,21 @@ async function followRoute(page: Page) {
   await advanceTime(page, 10);
 }
 
+async function downloadMap(page: Page) {
+  await pressButton(page, 'Download');
+  await navigateTo(page, '/offline-maps');
+}
+
+async function openOwnBackup(page: Page) {
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    pressButton(page, 'Back up everything'),
+  ]);
+  // Today's footprint now differs from its backup.
+  await advanceTime(page, 60);
+  await pickFile(page, 'Restore from a backup', await download.path());
+}
+
 const createButtonPress = (name: string | RegExp) => (page: Page) => pressButton(page, name);
 
 const EMPTY_STEPS: ScreenshotStep[] = [
@@ -69,6 +84,7 @@ const EMPTY_STEPS: ScreenshotStep[] = [
   { name: 'routes', href: '/routes', expectedText: 'No routes yet' },
   { name: 'waypoints', href: '/waypoints', expectedText: 'No waypoints yet' },
   { name: 'offline-maps', href: '/offline-maps', expectedText: 'No offline maps yet' },
+  { name: 'backup', href: '/backup', expectedText: 'Back up everything' },
 ];
 
 const FULL_STEPS: ScreenshotStep[] = [
@@ -99,6 +115,8 @@ const FULL_STEPS: ScreenshotStep[] = [
     expectedText: 'Typical time',
   },
   { name: 'settings', href: '/settings', expectedText: 'Calibrate altitude' },
+  { name: 'backup', href: '/backup', expectedText: 'Back up everything' },
+  { name: 'restore', prepare: openOwnBackup, expectedText: 'Backup of' },
   { name: 'routes', href: '/routes', prepare: importRoute, expectedText: 'Imported 1 route' },
   { name: 'route', prepare: createButtonPress(/^Hafelekar from/), expectedText: 'Typical time' },
   {
@@ -106,8 +124,12 @@ const FULL_STEPS: ScreenshotStep[] = [
     prepare: createButtonPress(/^Download map/),
     expectedText: 'Estimated size',
   },
-  { name: 'offline-map', prepare: createButtonPress('Download'), expectedText: 'Ready' },
-  { name: 'offline-maps', href: '/offline-maps', expectedText: 'Hafelekar from' },
+  { name: 'offline-maps', prepare: downloadMap, expectedText: 'Ready' },
+  {
+    name: 'offline-map',
+    prepare: createButtonPress(/^Hafelekar from/),
+    expectedText: 'works without signal',
+  },
   { name: 'waypoints', href: '/waypoints', expectedText: 'Seegrube' },
   { name: 'waypoint', prepare: createButtonPress(/^Seegrube/), expectedText: 'Navigate' },
   { name: 'team', href: '/team', prepare: createRoom, expectedText: 'Mara' },
