@@ -9,6 +9,7 @@ import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
 import { describeDaylight } from './daylight/describeDaylight';
 import { describePressureTrend } from './storm/describePressure';
+import { StormAlertLink } from './storm/StormAlertLink';
 
 interface Condition {
   icon: IconName;
@@ -44,7 +45,7 @@ function getPressureCondition({
   return { icon, text: describePressureTrend(stormAlert.trend, settings.formatter) };
 }
 
-/** The time until sunset and, while the storm alert is on, the pressure trend. */
+/** The time until sunset, and the pressure trend or a link that turns the storm alert on. */
 export const ConditionsLine = observer(function ConditionsLine(): ReactElement {
   const services = useServices();
   const conditions = [getDaylightCondition(services), getPressureCondition(services)];
@@ -60,6 +61,7 @@ export const ConditionsLine = observer(function ConditionsLine(): ReactElement {
             </Text>
           </View>
         ))}
+      <StormAlertLink />
     </View>
   );
 });

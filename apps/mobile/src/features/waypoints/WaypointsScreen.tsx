@@ -12,6 +12,7 @@ import { IconButton } from '../../ui/IconButton';
 import { ListRow } from '../../ui/ListRow';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
+import { useObservedWhileVisible } from '../../ui/useObservedWhileVisible';
 import { useRunAction } from '../../ui/useRunAction';
 import { describeFixProblem } from '../routes/describeFixProblem';
 import { getCurrentFix } from '../routes/getCurrentFix';
@@ -64,7 +65,9 @@ const WaypointRow = observer(function WaypointRow({
   waypoint: Waypoint;
 }): ReactElement {
   const services = useServices();
-  const stats = services.tracking.lastFix ? listWaypointStats(services, waypoint) : [];
+  const stats = useObservedWhileVisible(() =>
+    services.tracking.lastFix ? listWaypointStats(services, waypoint) : [],
+  );
   const details = [...stats.map(({ value }) => value), waypoint.sourceName].filter(Boolean);
   const isTarget = waypoint.id === services.waypoints.targetId;
   return (
@@ -82,12 +85,15 @@ const MarkPositionButton = observer(function MarkPositionButton(): ReactElement 
   const services = useServices();
   // Captured at the press, because the hiker can walk on while typing the name.
   const [marked, setMarked] = useState<{ position: Position; altM: number | null } | null>(null);
-  const fix = getCurrentFix(services);
+  const { fix, fixProblem } = useObservedWhileVisible(() => ({
+    fix: getCurrentFix(services),
+    fixProblem: describeFixProblem(services),
+  }));
   return (
     <>
       {!fix && (
         <Text variant="callout" color="secondaryText" isCentered>
-          {describeFixProblem(services)}
+          {fixProblem}
         </Text>
       )}
       <Button

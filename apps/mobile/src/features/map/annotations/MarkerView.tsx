@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from '../../../ui/Icon';
@@ -19,7 +19,11 @@ const SYMBOLS: Record<MapMarker['kind'], { sizePt: number; color: ColorName; ico
 };
 
 /** The symbol is at the center of the view, and the label is below it. */
-export function MarkerView({ marker }: { marker: MapMarker }): ReactElement {
+export const MarkerView = memo(function MarkerView({
+  marker,
+}: {
+  marker: MapMarker;
+}): ReactElement {
   const { colors } = useTheme();
   const { sizePt, color, icon } = SYMBOLS[marker.kind];
   const symbolStyle = {
@@ -41,6 +45,7 @@ export function MarkerView({ marker }: { marker: MapMarker }): ReactElement {
             variant="caption"
             color={marker.isStale ? 'secondaryText' : 'text'}
             numberOfLines={1}
+            ellipsizeMode="middle"
             maxFontSizeMultiplier={1.3}
             style={styles.labelText}
           >
@@ -50,7 +55,7 @@ export function MarkerView({ marker }: { marker: MapMarker }): ReactElement {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   marker: { alignItems: 'center' },

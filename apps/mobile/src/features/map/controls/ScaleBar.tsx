@@ -2,12 +2,12 @@ import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { getMetersPerPt } from '../../../platform/maps/mercator';
 import type { MapCamera } from '../../../platform/maps/TrackMapProps';
 import { useServices } from '../../../ServicesContext';
 import { Text } from '../../../ui/Text';
 import { applyOpacity, SPACING } from '../../../ui/theme';
 import { useTheme } from '../../../ui/ThemeContext';
-import { getMetersPerPt } from '../../../platform/maps/mercator';
 import { selectScale } from '../geometry/selectScale';
 
 export const ScaleBar = observer(function ScaleBar({

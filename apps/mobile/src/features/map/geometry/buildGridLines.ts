@@ -1,11 +1,11 @@
-import type { MapCamera, MapSize } from '../../../platform/maps/TrackMapProps';
-import { convertWorldToView } from './camera';
 import {
   getMetersPerPt,
   getWorldSizePt,
   projectPosition,
   type Point,
 } from '../../../platform/maps/mercator';
+import type { MapCamera, MapSize } from '../../../platform/maps/TrackMapProps';
+import { convertWorldToView } from './camera';
 import { selectScale, type ScaleUnits } from './selectScale';
 
 /** In world coordinates. From 0.5 on, a point would wrap to the other side of the view. */

@@ -1,6 +1,5 @@
 import type { Position } from '@hiking/tracker';
 
-import type { MapCamera, MapSize } from '../../../platform/maps/TrackMapProps';
 import {
   getWorldSizePt,
   MAX_ZOOM,
@@ -10,6 +9,7 @@ import {
   unprojectPoint,
   type Point,
 } from '../../../platform/maps/mercator';
+import type { MapCamera, MapSize } from '../../../platform/maps/TrackMapProps';
 
 export function clampZoom(zoom: number): number {
   'worklet';

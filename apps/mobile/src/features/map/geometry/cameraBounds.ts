@@ -1,8 +1,8 @@
 import type { GeoBounds } from '../../../platform/maps/GeoBounds';
+import { getWorldSizePt, projectPosition, unprojectPoint } from '../../../platform/maps/mercator';
 import type { MapCamera, MapSize } from '../../../platform/maps/TrackMapProps';
 import { buildLineGeometry, wrapBounds, type LineGeometry } from './buildLineGeometry';
 import { clampZoom, convertOffsetToWorld } from './camera';
-import { getWorldSizePt, projectPosition, unprojectPoint } from '../../../platform/maps/mercator';
 
 /** The fraction of the view that fitted bounds fill, which leaves a margin for markers. */
 const FIT_FRACTION = 0.7;

@@ -1,5 +1,5 @@
-import type { LonLat } from '../../../platform/maps/TrackMapProps';
 import { getWorldSizePt, projectPosition, type Point } from '../../../platform/maps/mercator';
+import type { LonLat } from '../../../platform/maps/TrackMapProps';
 
 const MIN_VERTEX_DISTANCE_PT = 1;
 /** Skia skips a path outside the view, so short paths make a long line cheap to draw. */

@@ -2,9 +2,9 @@ import { Circle } from '@shopify/react-native-skia';
 import type { ReactElement } from 'react';
 import { useDerivedValue, type DerivedValue } from 'react-native-reanimated';
 
+import { getMetersPerPt, projectPosition } from '../../../platform/maps/mercator';
 import type { AccuracyCircle, MapCamera, MapSize } from '../../../platform/maps/TrackMapProps';
 import { convertWorldToView } from '../geometry/camera';
-import { getMetersPerPt, projectPosition } from '../../../platform/maps/mercator';
 
 interface GridAccuracyCircleProps {
   circle: AccuracyCircle;

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type DerivedValue } from 'react-native-reanimated';
 
+import { projectPosition } from '../../../platform/maps/mercator';
 import type { MapAnnotation, MapCamera, MapSize } from '../../../platform/maps/TrackMapProps';
 import { Touchable } from '../../../ui/Touchable';
 import { convertWorldToView } from '../geometry/camera';
-import { projectPosition } from '../../../platform/maps/mercator';
 
 /** Larger than every annotation, so that flexbox can center it without a measurement. */
 const FRAME_SIZE_PT = 200;

@@ -2,9 +2,9 @@ import { Group, Path, Skia } from '@shopify/react-native-skia';
 import { useMemo, type ReactElement } from 'react';
 import { useDerivedValue, type DerivedValue } from 'react-native-reanimated';
 
+import { RADIANS_PER_DEGREE } from '../../../platform/maps/mercator';
 import type { MapCamera, MapLine, MapSize } from '../../../platform/maps/TrackMapProps';
 import { convertWorldToView } from '../geometry/camera';
-import { RADIANS_PER_DEGREE } from '../../../platform/maps/mercator';
 import { projectLine } from '../geometry/projectLine';
 
 interface GridPolylineProps {

@@ -75,12 +75,8 @@ export class RegionDownload {
     // After a failure the requests in flight still finish, so that none has to be repeated.
     const errors: unknown[] = [];
     const runWorker = async (): Promise<void> => {
-      for (
-        let resource = queue.shift();
-        resource && errors.length === 0;
-        resource = queue.shift()
-      ) {
-        await this.fetchResource(resource);
+      while (queue.length > 0 && errors.length === 0) {
+        await this.fetchResource(queue.shift()!);
         onProgress({ phase: 'fetching', fraction: ++storedCount / resources.length });
       }
     };

@@ -10,16 +10,11 @@ const TITLE = 'Storm alert';
 
 /** The switch in Settings. */
 export const StormAlertRow = observer(function StormAlertRow(): ReactElement {
-  const { access, settings, stormAlert } = useServices();
+  const { access, stormAlert } = useServices();
   const runAction = useRunAction();
   const { hasBarometer, locationAccess } = access.trackerCapabilities;
   if (!hasBarometer && !stormAlert.isEnabled) {
     return <ListRow title={TITLE} subtitle="Needs the barometer" value="Unavailable" />;
-  }
-
-  async function setEnabled(isStormAlertEnabled: boolean): Promise<void> {
-    settings.updateSettings({ isStormAlertEnabled });
-    if (isStormAlertEnabled) await stormAlert.requestNotifications();
   }
 
   return (
@@ -31,7 +26,9 @@ export const StormAlertRow = observer(function StormAlertRow(): ReactElement {
           : 'Always allow location to be warned with the screen locked'
       }
       isOn={stormAlert.isEnabled}
-      onChange={(isOn) => runAction(() => setEnabled(isOn), 'Could not change the storm alert.')}
+      onChange={(isOn) =>
+        runAction(() => stormAlert.setEnabled(isOn), 'Could not change the storm alert.')
+      }
     />
   );
 });

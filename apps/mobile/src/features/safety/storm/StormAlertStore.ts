@@ -72,6 +72,11 @@ export class StormAlertStore {
     return getActiveWarning(this.state, this.dependencies.time.minuteStartMs);
   }
 
+  async setEnabled(isStormAlertEnabled: boolean): Promise<void> {
+    this.dependencies.settings.updateSettings({ isStormAlertEnabled });
+    if (isStormAlertEnabled) await this.requestNotifications();
+  }
+
   /** Call it when the user has enabled the alert. */
   async requestNotifications(): Promise<void> {
     const { platform, toasts } = this.dependencies;

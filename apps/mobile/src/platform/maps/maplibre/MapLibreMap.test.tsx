@@ -156,6 +156,17 @@ it('stacks each line above the previous one', async () => {
   expect(trackLayer.props.afterId).toBe(routeLayer.props.id);
 });
 
+it('does not serialize the route again when the track changes', async () => {
+  const route = { id: 'route', segments: [], color: '#6CC3FF', widthPt: 8 };
+  const createLines = () => [{ ...route }, { ...route, id: 'track', segments: [] }];
+  await renderLoadedMap({ lines: createLines() });
+  const { data } = getElement('GeoJSONSource').props;
+
+  await screen.rerender(<MapLibreMap {...PROPS} lines={createLines()} />);
+
+  expect(getElement('GeoJSONSource').props.data).toBe(data);
+});
+
 it('scales the accuracy circle in meters', async () => {
   const equatorLengthM = 40_075_017;
 

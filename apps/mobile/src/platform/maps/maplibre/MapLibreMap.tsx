@@ -6,16 +6,16 @@ import {
   Marker,
   type CameraRef,
 } from '@maplibre/maplibre-react-native';
-import { memo, useMemo, useRef, type ReactElement } from 'react';
+import { memo, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { StyledMapProps } from '../MapRenderers';
 import { MAX_ZOOM, MIN_ZOOM } from '../mercator';
+import type { MapLine } from '../TrackMapProps';
 import { createAccuracyOverlay, createLineOverlay, type Overlay } from './Overlay';
 import { CAMERA_TRANSITION_MS, useMapLibreCamera } from './useMapLibreCamera';
 
-/** Memoized, because `GeoJSONSource` serializes its data on every render. */
-const OverlaySource = memo(function OverlaySource({
+function OverlaySource({
   id,
   afterId,
   geometry,
@@ -26,6 +26,16 @@ const OverlaySource = memo(function OverlaySource({
       <Layer id={id} afterId={afterId} {...layer} />
     </GeoJSONSource>
   );
+}
+
+/** Memoized, because `GeoJSONSource` serializes its data on every render. */
+const LineSource = memo(function LineSource({
+  index,
+  ...line
+}: MapLine & { index: number }): ReactElement {
+  // Android restores the layers in arbitrary order after a style change.
+  const afterId = index === 0 ? undefined : `line-${index - 1}`;
+  return <OverlaySource id={`line-${index}`} afterId={afterId} {...createLineOverlay(line)} />;
 });
 
 /** The MapLibre Native renderer. The app draws the compass, scale bar and attribution itself. */
@@ -35,7 +45,6 @@ export function MapLibreMap(props: StyledMapProps): ReactElement {
   const camera = useMapLibreCamera(props, (viewState) =>
     cameraRef.current?.easeTo({ ...viewState, duration: CAMERA_TRANSITION_MS }),
   );
-  const lineOverlays = useMemo(() => lines.map(createLineOverlay), [lines]);
 
   return (
     <Map
@@ -64,14 +73,8 @@ export function MapLibreMap(props: StyledMapProps): ReactElement {
         minZoom={MIN_ZOOM}
         maxZoom={MAX_ZOOM}
       />
-      {/* Android restores the layers in arbitrary order after a style change, hence `afterId`. */}
-      {lineOverlays.map((overlay, index) => (
-        <OverlaySource
-          key={index}
-          id={`line-${index}`}
-          afterId={index === 0 ? undefined : `line-${index - 1}`}
-          {...overlay}
-        />
+      {lines.map((line, index) => (
+        <LineSource key={index} index={index} {...line} />
       ))}
       {accuracyCircle && <OverlaySource id="accuracy" {...createAccuracyOverlay(accuracyCircle)} />}
       {annotations.map(({ id, position, label, view, onPress }, index) => (
