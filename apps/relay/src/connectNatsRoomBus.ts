@@ -19,6 +19,8 @@ export async function connectNatsRoomBus(
     }),
     ...(url.protocol === 'tls:' && { tls: {} }),
     maxReconnectAttempts: -1,
+    // Without this, two authorization errors end the reconnection attempts permanently.
+    ignoreAuthErrorAbort: true,
     pingInterval: PING_INTERVAL_MS,
   }).catch((cause: unknown) => {
     throw new Error(`Cannot connect to NATS_URL host ${url.host}: ${String(cause)}`, { cause });

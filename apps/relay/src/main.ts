@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { isIPv6 } from 'node:net';
 
 import { connectNatsRoomBus } from './connectNatsRoomBus';
 import { createInProcessRoomBus } from './createInProcessRoomBus';
@@ -17,7 +18,8 @@ async function runRelay(): Promise<void> {
   const shutdownSignal = Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
 
   const port = await server.listen();
-  console.log(`Relay listening on ws://${configuration.host}:${port}`);
+  const { host } = configuration;
+  console.log(`Relay listening on ws://${isIPv6(host) ? `[${host}]` : host}:${port}`);
 
   await shutdownSignal;
   await server.close();

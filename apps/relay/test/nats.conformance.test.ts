@@ -4,8 +4,9 @@ import { spawnRelay, spawnServer } from './spawnServer';
 import { POSITION, TestClient } from './TestClient';
 
 /** Port -1 selects a free port. */
-function spawnNats(port = -1) {
-  return spawnServer('nats-server', ['--addr', '127.0.0.1', '--port', String(port)]);
+function spawnNats({ port = -1, password = '' } = {}) {
+  const credentials = password ? ['--user', 'relay', '--pass', password] : [];
+  return spawnServer('nats-server', ['--addr', '127.0.0.1', '--port', `${port}`, ...credentials]);
 }
 
 async function spawnCluster() {
@@ -73,7 +74,7 @@ it('resumes forwarding on the same connections after NATS restarts', async () =>
 
   await nats.kill('SIGKILL');
   await Promise.all(relays.map((relay) => waitForHealthStatus(relay, 503)));
-  await spawnNats(nats.port);
+  await spawnNats({ port: nats.port });
   await Promise.all(relays.map((relay) => waitForHealthStatus(relay, 200)));
   ana.sendPosition();
 
@@ -81,27 +82,33 @@ it('resumes forwarding on the same connections after NATS restarts', async () =>
 });
 
 describe('with a NATS password', () => {
-  const natsArguments = [
-    '--addr',
-    '127.0.0.1',
-    '--port',
-    '-1',
-    '--user',
-    'relay',
-    '--pass',
-    'p@ss',
-  ];
-
   it('authenticates with the credentials in NATS_URL', async () => {
-    const { port } = await spawnServer('nats-server', natsArguments);
+    const { port } = await spawnNats({ password: 'p@ss' });
 
     const { url } = await spawnRelay({ NATS_URL: `nats://relay:p%40ss@127.0.0.1:${port}` });
 
     expect(await new TestClient(url).requestJoin()).toMatchObject({ event: 'joined' });
   });
 
+  it('reconnects after NATS has temporarily rejected the credentials', async () => {
+    const nats = await spawnNats({ password: 'correct' });
+    const { port } = nats;
+    const relay = await spawnRelay({ NATS_URL: `nats://relay:correct@127.0.0.1:${port}` });
+
+    await nats.kill('SIGKILL');
+    const rejectingNats = await spawnNats({ port, password: 'wrong' });
+    while (!/authentication error.*authentication error/s.test(rejectingNats.getOutput())) {
+      await sleep(50);
+    }
+    await rejectingNats.kill('SIGTERM');
+    await spawnNats({ port, password: 'correct' });
+    await waitForHealthStatus(relay, 200);
+
+    expect(await new TestClient(relay.url).requestJoin()).toMatchObject({ event: 'joined' });
+  });
+
   it('exits with code 1 and the cause when the credentials are missing', async () => {
-    const { port } = await spawnServer('nats-server', natsArguments);
+    const { port } = await spawnNats({ password: 'p@ss' });
 
     await expect(spawnRelay({ NATS_URL: `nats://127.0.0.1:${port}` })).rejects.toThrow(
       /Exit code 1: .*NATS_URL.*Authorization/,
