@@ -13,9 +13,12 @@ it.each([
   expect(v.parse(DisplayNameInputSchema, input)).toBe(expectedName);
 });
 
-it.each(['', ' \n ', 'x'.repeat(21)])('rejects %j and states the allowed length', (input) => {
-  expect(() => v.parse(DisplayNameInputSchema, input)).toThrow('1–20 characters');
-});
+it.each(['', ' \n ', '\u200b', 'x'.repeat(21)])(
+  'rejects %j and states the allowed length',
+  (input) => {
+    expect(() => v.parse(DisplayNameInputSchema, input)).toThrow('1–20 characters');
+  },
+);
 
 it('leaves an accepted name unchanged when it is parsed again', () => {
   fc.assert(
