@@ -1,5 +1,6 @@
 import { FakeAndroid } from './FakeAndroid';
 import { launchInBackground, testBackgroundRecording } from './testBackgroundRecording';
+import { testBackgroundSharing } from './testBackgroundSharing';
 
 async function launchAndroid(android = new FakeAndroid()) {
   const { loadBundle, readFootprints } = await launchInBackground(android);
@@ -8,6 +9,7 @@ async function launchAndroid(android = new FakeAndroid()) {
 }
 
 testBackgroundRecording(FakeAndroid);
+testBackgroundSharing(FakeAndroid);
 
 it('starts a new process for a walk after a kill while Resting', async () => {
   const { android, readFootprints } = await launchAndroid();

@@ -1,7 +1,9 @@
 import { FakeIos } from './FakeIos';
 import { launchInBackground, testBackgroundRecording } from './testBackgroundRecording';
+import { testBackgroundSharing } from './testBackgroundSharing';
 
 testBackgroundRecording(FakeIos);
+testBackgroundSharing(FakeIos);
 
 it('excludes the data directory from backups', async () => {
   const ios = new FakeIos();

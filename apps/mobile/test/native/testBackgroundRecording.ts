@@ -12,8 +12,8 @@ export async function launchInBackground(system: FakeOperatingSystem) {
   storage.settings.saveSettings({ consentShownAt: Date.now() });
 
   const loadBundle = () => loadProductionBundle(system, database);
-  loadBundle();
-  return { loadBundle, readFootprints: () => storage.footprints.listFootprints(10) };
+  const services = loadBundle();
+  return { services, loadBundle, readFootprints: () => storage.footprints.listFootprints(10) };
 }
 
 /** Defines the tests that must pass on both platforms. */
