@@ -12,8 +12,7 @@ export const INNSBRUCK_BOUNDS: GeoBounds = {
   north: 47.398,
 };
 
-/** Elevation from zoom 11 is enough for the hillshade and contours at hiking scale. */
-const FILE_PATTERNS = ['vector/*/*/*.pbf', 'terrarium/{11,12}/*/*.webp', 'glyphs/*/*.pbf'];
+const FILE_PATTERNS = ['vector/*/*/*.pbf', 'terrarium/*/*/*.webp', 'glyphs/*/*.pbf'];
 
 /** Reads real tiles of 20 × 20 km around Innsbruck, keyed by their path on a `TileServer`. */
 export function loadInnsbruckTiles(): Map<string, Uint8Array> {
