@@ -20,6 +20,14 @@ async function startNavigatingToWaypoint() {
   return phone;
 }
 
+it('wraps a longitude beyond 180, which neither GPX nor a backup accepts', async () => {
+  const { waypoints } = (await startTestPhone()).services;
+
+  waypoints.markWaypoint('Taveuni', { ...POSITION, lon: 180.25 });
+
+  expect(waypoints.waypoints[0].lon).toBe(-179.75);
+});
+
 it('points the compass at the target waypoint after a restart', async () => {
   const phone = await startNavigatingToWaypoint();
 

@@ -1,4 +1,4 @@
-import type { Position } from '@hiking/tracker';
+import { normalizeLongitude, type Position } from '@hiking/tracker';
 import { action, computed, computedStruct, makeObservable, observable, observableRef } from 'mobx';
 
 import type { CoreServices } from '../../CoreServices';
@@ -56,7 +56,8 @@ export class WaypointStore {
       id: platform.random.createUuid(),
       name: normalizeName(name) ?? DEFAULT_WAYPOINT_NAME,
       lat,
-      lon,
+      // A map that is panned across the antimeridian can report a longitude beyond 180.
+      lon: normalizeLongitude(lon),
       altM,
       t: platform.clock.getNowMs(),
       sourceName: null,
