@@ -1,4 +1,6 @@
 import { openMemoryDatabase } from '../../dev/node/openMemoryDatabase';
+import type { SqlDatabase } from '../../src/platform/database/SqlDatabase';
+import { JsonStateRepository } from '../../src/storage/JsonStateRepository';
 import { listTableNames } from '../../src/storage/listTableNames';
 import { restoreBackup } from '../backup/backupActions';
 import { hashTables } from '../backup/inspectDatabase';
@@ -25,8 +27,8 @@ function readSchema({ database }: TestPhone) {
   return database.getAllSync('SELECT name, sql FROM sqlite_schema ORDER BY name', []);
 }
 
-function listTrackerStateKeys({ services }: TestPhone) {
-  return new Set(services.storage.trackerState.loadState()!.match(/"\w+":/g));
+function listTrackerStateKeys(database: SqlDatabase) {
+  return new Set(new JsonStateRepository(database, 'trackerState').loadState()!.match(/"\w+":/g));
 }
 
 describe.each(databaseFixtures)('$name', (fixture) => {
@@ -92,8 +94,10 @@ describe('the current formats (see "Changing a format" in docs/data-formats.md)'
   });
 
   it('have the tracker state keys of the database fixture', async () => {
-    const expectedKeys = listTrackerStateKeys(await launchFixture(currentFixture));
+    const expectedKeys = listTrackerStateKeys(await openMemoryDatabase(currentFixture.readBytes()));
 
-    expect(listTrackerStateKeys(await recordFixtureData())).toEqual(expectedKeys);
+    const { database } = await recordFixtureData();
+
+    expect(listTrackerStateKeys(database)).toEqual(expectedKeys);
   });
 });
