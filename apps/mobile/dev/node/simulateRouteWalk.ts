@@ -7,7 +7,7 @@ import {
   SensorModel,
   type TruthSample,
 } from '@hiking/simulator';
-import { computeDistanceM, type Position } from '@hiking/tracker';
+import { computeDistanceM } from '@hiking/tracker';
 
 import type { RouteIndex } from '../../src/features/routes/geometry/RouteIndex';
 import {
@@ -15,6 +15,7 @@ import {
   isOffRoute,
   updateRouteProgress,
 } from '../../src/features/routes/guidance/updateRouteProgress';
+import { OFF_ROUTE_DISTANCE_M } from '../../src/features/routes/guidance/updateRouteStatus';
 
 const VERTICES_BETWEEN_RESTS = 300;
 const REST: Leg = { type: 'rest', durationS: 600 };
@@ -29,6 +30,18 @@ interface GuidedSample {
   /** The progress that matching to the closest point would report. */
   nearestProgressM: number;
   raisesAlert: boolean;
+}
+
+/** True distances, without GPS noise. */
+interface WrongTurnDistances {
+  distanceFromTurnM: number;
+  distanceFromRouteM: number;
+}
+
+export interface WrongTurn {
+  alerts: WrongTurnDistances[];
+  /** Where the hiker first exceeds the off-route distance, so that no earlier alert is due. */
+  departure: WrongTurnDistances;
 }
 
 function listPathPoints(index: RouteIndex): PathPoint[] {
@@ -78,14 +91,13 @@ export function simulateRouteWalk(
 
 /**
  * Leaves the route at `fraction` of its vertices, in the compass direction that leads farthest from
- * it. Returns the true distances at each alert, or null when that walk never gets
- * `WRONG_TURN_OFFSET_M` away, as between switchbacks.
+ * it. Returns null when that walk never gets `WRONG_TURN_OFFSET_M` away, as between switchbacks.
  */
 export function simulateWrongTurn(
   index: RouteIndex,
   fraction: number,
   seed: number,
-): { distanceFromTurnM: number; distanceFromRouteM: number }[] | null {
+): WrongTurn | null {
   const allPoints = listPathPoints(index);
   const turnIndex = Math.floor(fraction * (allPoints.length - 1));
   const points = allPoints.slice(0, turnIndex + 1).slice(-VERTICES_BEFORE_WRONG_TURN);
@@ -104,14 +116,16 @@ export function simulateWrongTurn(
     { type: 'path', points },
     { type: 'walk', distanceM: WRONG_TURN_LENGTH_M, bearingDeg },
   ];
-  const samples = simulateGuidedWalk(index, points[0]!, legs, seed);
-  const measureOffsetM = (position: Position): number =>
-    index.findNearestProjection(position).offsetM;
-  if (samples.every(({ truth }) => measureOffsetM(truth) < WRONG_TURN_OFFSET_M)) return null;
-  return samples
-    .filter((sample) => sample.raisesAlert)
-    .map(({ truth }) => ({
+  const samples = simulateGuidedWalk(index, points[0]!, legs, seed).map(
+    ({ truth, raisesAlert }) => ({
+      raisesAlert,
       distanceFromTurnM: computeDistanceM(turn, truth),
-      distanceFromRouteM: measureOffsetM(truth),
-    }));
+      distanceFromRouteM: index.findNearestProjection(truth).offsetM,
+    }),
+  );
+  if (samples.every((sample) => sample.distanceFromRouteM < WRONG_TURN_OFFSET_M)) return null;
+  return {
+    alerts: samples.filter((sample) => sample.raisesAlert),
+    departure: samples.find((sample) => sample.distanceFromRouteM > OFF_ROUTE_DISTANCE_M)!,
+  };
 }

@@ -25,12 +25,12 @@ describe.each(listExternalTracks())('a simulated walk along %s', (fileName) => {
   });
 
   it('alerts once, within 100 m of the route, after each wrong turn that leaves it', () => {
-    const alertsByTurn = [0.1, 0.3, 0.5, 0.7, 0.9]
+    const turns = [0.1, 0.3, 0.5, 0.7, 0.9]
       .map((fraction) => simulateWrongTurn(index, fraction, 1))
-      .filter((alerts) => alerts !== null);
+      .filter((turn) => turn !== null);
 
-    expect(alertsByTurn.length).toBeGreaterThan(3);
-    for (const alerts of alertsByTurn) {
+    expect(turns.length).toBeGreaterThan(3);
+    for (const { alerts } of turns) {
       expect(alerts).toHaveLength(1);
       expect(alerts[0].distanceFromRouteM).toBeLessThan(100);
     }

@@ -1,6 +1,6 @@
 import type { Fix } from '@hiking/tracker';
 
-const OFF_ROUTE_DISTANCE_M = 50;
+export const OFF_ROUTE_DISTANCE_M = 50;
 /** Smaller than `OFF_ROUTE_DISTANCE_M`, so that walking along that limit raises one alert. */
 const ON_ROUTE_DISTANCE_M = 30;
 /** The confirmation period starts here, so that it has usually passed at `OFF_ROUTE_DISTANCE_M`. */
