@@ -43,13 +43,19 @@ it('publishes after each 20 m', async () => {
   expect(distancesM.map(Math.round)).toEqual([21, 42, 63]);
 });
 
-it('publishes the direction of travel, and none while standing', async () => {
+it('publishes the direction of travel', async () => {
   const { phone, getPositions } = await startSharing();
 
   phone.simulateLegs({ type: 'walk', distanceM: 60, bearingDeg: 90 });
-  expect(getPositions().at(-1)?.headingDeg).toBeCloseTo(90, 0);
 
-  phone.simulateLegs({ type: 'rest', durationS: 30 });
+  expect(getPositions().at(-1)?.headingDeg).toBeCloseTo(90, 0);
+});
+
+it('publishes no direction of travel after the hiker stops', async () => {
+  const { phone, getPositions } = await startSharing();
+
+  phone.simulateLegs({ type: 'walk', distanceM: 60 }, { type: 'rest', durationS: 30 });
+
   expect(getPositions().at(-1)?.headingDeg).toBeNull();
 });
 
@@ -99,14 +105,21 @@ it('keeps publishing every 10 s after the clock steps back', async () => {
   expect(publish).toHaveBeenCalledTimes(1);
 });
 
-it('stops publishing and releases the GPS on leave', async () => {
+it('stops publishing on leave', async () => {
   const { phone, publish } = await startSharing();
-  phone.platform.deviceState.updateState({ isForeground: false });
 
   phone.services.team.leaveRoom();
   phone.advanceClock(60_000);
 
   expect(publish).not.toHaveBeenCalled();
+});
+
+it('releases the GPS on leave', async () => {
+  const { phone } = await startSharing();
+  phone.platform.deviceState.updateState({ isForeground: false });
+
+  phone.services.team.leaveRoom();
+
   expect(phone.platform.sensorSource.samplingMode.locationAccuracy).not.toBe('high');
 });
 

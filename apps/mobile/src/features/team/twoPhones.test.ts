@@ -1,5 +1,6 @@
 import { flushSockets, startLoopbackBackend } from '../../../test/team/relayBackends';
 import { getMembers, ROOM_CODE, startRoomOfTwo } from '../../../test/team/TestTeam';
+import type { AppServices } from '../../AppServices';
 import { listTableNames } from '../../storage/listTableNames';
 import { deleteAllData } from '../settings/deleteAllData';
 import { describeMemberAge } from './describeMemberAge';
@@ -115,15 +116,18 @@ describe('on the real relay', () => {
     expect(backend.onSocketOpen).toHaveBeenCalledTimes(2);
   });
 
-  it('opens no connection after Leave or Delete all during backoff', async () => {
+  it.each<[string, (services: AppServices) => unknown]>([
+    ['Leave', (services) => services.team.leaveRoom()],
+    ['Delete all', deleteAllData],
+  ])('opens no connection after %s during backoff', async (_, endSession) => {
     const backend = await startLoopbackBackend();
     const { team, ana, ben } = await startRoomOfTwo({ backend });
     await backend.restartRelay();
     await flushSockets();
     backend.onSocketOpen.mockClear();
 
-    ana.services.team.leaveRoom();
-    await deleteAllData(ben.services);
+    await endSession(ana.services);
+    await endSession(ben.services);
     await team.simulateRest(60);
 
     expect(backend.onSocketOpen).not.toHaveBeenCalled();

@@ -74,8 +74,9 @@ export class RoomConnection {
   }
 
   close(): void {
-    const { channel, identity } = this;
-    if (this.isJoined) {
+    const { socket, channel, identity } = this;
+    // An open socket has sent its join, so the others can know this member before `joined` arrives.
+    if (socket && socket.readyState === socket.OPEN) {
       this.sendFrame({ channel, event: 'leave', payload: { memberId: identity.memberId } });
     }
     this.stopWatchingNetwork?.();

@@ -167,6 +167,15 @@ describe('failures', () => {
 });
 
 describe('leave', () => {
+  it('is sent although the relay has not yet answered the join', () => {
+    const { relay, getSocket } = startJoin();
+    getSocket().emitOpen();
+
+    relay.leave();
+
+    expect(getSocket().sentFrames).toMatchObject([{ event: 'join' }, { event: 'leave' }]);
+  });
+
   it('closes a socket again when it opens after the leave', () => {
     const { relay, getSocket } = startJoin();
     relay.leave();
