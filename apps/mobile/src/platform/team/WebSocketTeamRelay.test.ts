@@ -156,10 +156,17 @@ describe('failures', () => {
     expect(getStatus().failure).toBe('connection_failed');
   });
 
-  it('drops an invalid frame and a frame of another room', () => {
+  it('drops an invalid frame', () => {
     const { getSocket, onMessage } = completeJoin();
 
     getSocket().emitFrame('pos', { ...BEN, lat: 91, lon: 0, altM: 0, t: 0 });
+
+    expect(onMessage).not.toHaveBeenCalled();
+  });
+
+  it('drops a frame of another room', () => {
+    const { getSocket, onMessage } = completeJoin();
+
     getSocket().emitFrame('presence', BEN, 'team:XYZ789');
 
     expect(onMessage).not.toHaveBeenCalled();
