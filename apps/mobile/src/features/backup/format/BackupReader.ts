@@ -8,8 +8,9 @@ import type { Route, RoutePoint, RouteSegments } from '../../../storage/Route';
 import type { Waypoint } from '../../../storage/WaypointRepository';
 import { createGpxFileName } from '../../export/createGpxFileName';
 import { ArchiveError } from '../ArchiveError';
-import { readCentralDirectory, type ZipEntry } from '../zip/readCentralDirectory';
+import { readCentralDirectory } from '../zip/readCentralDirectory';
 import { readZipEntry } from '../zip/readZipEntry';
+import type { ZipEntry } from '../zip/zipFormat';
 import * as format from './backupFormat';
 import { decodePoint, PointTupleSchema } from './PointTuple';
 

@@ -66,7 +66,7 @@ export function* writeBackup(
   yield* zip.writeEntry(SETTINGS_ENTRY_NAME, JSON.stringify(settings));
   yield* zip.writeEntry(WAYPOINTS_ENTRY_NAME, JSON.stringify(storage.waypoints.listWaypoints()));
   yield* zip.writeEntry(MANIFEST_ENTRY_NAME, JSON.stringify(manifest));
-  zip.finishArchive();
+  yield* zip.writeCentralDirectory();
   return manifest;
 }
 

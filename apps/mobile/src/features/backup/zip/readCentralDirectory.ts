@@ -3,39 +3,24 @@ import type { ByteSource } from '@hiking/gpx';
 import type { InterruptibleTask } from '../../../scheduling/runInTimeSlices';
 import { ArchiveError } from '../ArchiveError';
 import { assertWithinLimit } from './archiveLimits';
-import { readRecord, type ZipRecord } from './ZipRecord';
+import { readArchiveBytes } from './readArchiveBytes';
+import { DIRECTORY_HEADER, END_RECORD, LOCAL_HEADER, type ZipEntry } from './zipFormat';
 
-// Signatures, sizes and field offsets are from section 4.3 of PKWARE's APPNOTE.TXT.
-const LOCAL_HEADER_SIGNATURE = 0x04034b50;
-const DIRECTORY_HEADER_SIGNATURE = 0x02014b50;
-const DIRECTORY_HEADER_SIZE_BYTES = 46;
-const END_RECORD_SIGNATURE = 0x06054b50;
-const END_RECORD_SIZE_BYTES = 22;
 const MAX_COMMENT_SIZE_BYTES = 0xffff;
 const ENCRYPTION_FLAG = 1;
 /** Replaces a size or an offset that is stored in a ZIP64 field. */
 const ZIP64_MARKER = 0xffffffff;
 
-export interface ZipEntry {
-  name: string;
-  compressionMethod: number;
-  crc32: number;
-  compressedSizeBytes: number;
-  sizeBytes: number;
-  localHeaderOffset: number;
-}
-
 /** Lists the entries of a zip archive, and checks their declared sizes against the limits. */
 export function* readCentralDirectory(source: ByteSource): InterruptibleTask<ZipEntry[]> {
   assertWithinLimit('archiveTooLarge', source.sizeBytes);
-  const endRecord = findEndRecord(source);
-  const entryCount = endRecord.getUint16(10);
-  let offset = endRecord.getUint32(16);
+  const { entryCount, directoryOffset } = readEndRecord(source);
   assertWithinLimit('tooManyEntries', entryCount);
-  assertNotZip64([offset]);
+  assertNotZip64([directoryOffset]);
 
   const entries: ZipEntry[] = [];
   let contentSizeBytes = 0;
+  let offset = directoryOffset;
   while (entries.length < entryCount) {
     const { entry, nextOffset } = readDirectoryHeader(source, offset);
     assertNotZip64([entry.sizeBytes, entry.compressedSizeBytes, entry.localHeaderOffset]);
@@ -48,19 +33,15 @@ export function* readCentralDirectory(source: ByteSource): InterruptibleTask<Zip
   return entries;
 }
 
-/** The end of central directory record is followed only by a comment of unknown size. */
-function findEndRecord(source: ByteSource): ZipRecord {
+function readEndRecord(source: ByteSource): { entryCount: number; directoryOffset: number } {
   const { sizeBytes } = source;
   if (sizeBytes === 0) throw new ArchiveError('empty', 'sizeBytes must be positive, got 0');
-  const tailSizeBytes = Math.min(sizeBytes, END_RECORD_SIZE_BYTES + MAX_COMMENT_SIZE_BYTES);
-  const tailOffset = sizeBytes - tailSizeBytes;
-  const tail = readRecord(source, tailOffset, tailSizeBytes);
-  for (let offset = tailSizeBytes - END_RECORD_SIZE_BYTES; offset >= 0; offset--) {
-    if (tail.getUint32(offset) === END_RECORD_SIGNATURE) {
-      return readRecord(source, tailOffset + offset, END_RECORD_SIZE_BYTES);
-    }
-  }
-  const isZip = sizeBytes >= 4 && readRecord(source, 0, 4).getUint32(0) === LOCAL_HEADER_SIGNATURE;
+  const tailSizeBytes = Math.min(sizeBytes, END_RECORD.sizeBytes + MAX_COMMENT_SIZE_BYTES);
+  const tailBytes = source.readBytes(sizeBytes - tailSizeBytes, tailSizeBytes);
+  const endRecord = END_RECORD.findLastRecord(tailBytes);
+  if (endRecord) return endRecord;
+
+  const isZip = LOCAL_HEADER.decodeRecord(source.readBytes(0, LOCAL_HEADER.sizeBytes)) !== null;
   throw new ArchiveError(isZip ? 'truncated' : 'notZip', 'no end of central directory record');
 }
 
@@ -68,28 +49,21 @@ function readDirectoryHeader(
   source: ByteSource,
   offset: number,
 ): { entry: ZipEntry; nextOffset: number } {
-  const header = readRecord(source, offset, DIRECTORY_HEADER_SIZE_BYTES);
-  if (header.getUint32(0) !== DIRECTORY_HEADER_SIGNATURE) {
-    throw new ArchiveError('damaged', `no central directory header at offset ${offset}`);
-  }
-  if (header.getUint16(8) & ENCRYPTION_FLAG) {
+  const headerBytes = readArchiveBytes(source, offset, DIRECTORY_HEADER.sizeBytes);
+  const header = DIRECTORY_HEADER.decodeRecord(headerBytes);
+  if (!header) throw new ArchiveError('damaged', `no central directory header at offset ${offset}`);
+  if (header.flags & ENCRYPTION_FLAG) {
     throw new ArchiveError('encrypted', `encryption flag is set at offset ${offset}`);
   }
-  const nameOffset = offset + DIRECTORY_HEADER_SIZE_BYTES;
-  const nameBytes = readRecord(source, nameOffset, header.getUint16(28)).bytes;
-  const extraFieldSizeBytes = header.getUint16(30);
-  const commentSizeBytes = header.getUint16(32);
+  const nameOffset = offset + headerBytes.length;
+  const nameBytes = readArchiveBytes(source, nameOffset, header.nameSizeBytes);
+  // Windows PowerShell writes backslashes.
+  const name = new TextDecoder().decode(nameBytes).replaceAll('\\', '/');
+  const { compressionMethod, crc32, compressedSizeBytes, sizeBytes, localHeaderOffset } = header;
   return {
-    entry: {
-      // Windows PowerShell writes backslashes.
-      name: new TextDecoder().decode(nameBytes).replaceAll('\\', '/'),
-      compressionMethod: header.getUint16(10),
-      crc32: header.getUint32(16),
-      compressedSizeBytes: header.getUint32(20),
-      sizeBytes: header.getUint32(24),
-      localHeaderOffset: header.getUint32(42),
-    },
-    nextOffset: nameOffset + nameBytes.length + extraFieldSizeBytes + commentSizeBytes,
+    entry: { name, compressionMethod, crc32, compressedSizeBytes, sizeBytes, localHeaderOffset },
+    nextOffset:
+      nameOffset + nameBytes.length + header.extraFieldSizeBytes + header.commentSizeBytes,
   };
 }
 

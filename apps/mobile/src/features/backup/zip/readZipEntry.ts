@@ -5,10 +5,9 @@ import { UnzipInflate, UnzipPassThrough } from 'fflate';
 import type { InterruptibleTask } from '../../../scheduling/runInTimeSlices';
 import { ArchiveError } from '../ArchiveError';
 import { assertWithinLimit } from './archiveLimits';
-import type { ZipEntry } from './readCentralDirectory';
-import { readRecord } from './ZipRecord';
+import { readArchiveBytes } from './readArchiveBytes';
+import { LOCAL_HEADER, type ZipEntry } from './zipFormat';
 
-const LOCAL_HEADER_SIZE_BYTES = 30;
 /** Deflate expands data at most 1,032 times, so one chunk yields at most 17 MB. */
 const CHUNK_SIZE_BYTES = 16 * 1024;
 
@@ -37,7 +36,7 @@ export function* readZipEntry(source: ByteSource, entry: ZipEntry): Interruptibl
   const startOffset = readDataOffset(source, entry);
   const endOffset = startOffset + entry.compressedSizeBytes;
   for (let offset = startOffset; offset < endOffset; offset += CHUNK_SIZE_BYTES) {
-    const { bytes } = readRecord(source, offset, Math.min(CHUNK_SIZE_BYTES, endOffset - offset));
+    const bytes = readArchiveBytes(source, offset, Math.min(CHUNK_SIZE_BYTES, endOffset - offset));
     decoder.push(bytes, offset + bytes.length === endOffset);
     yield;
   }
@@ -61,9 +60,11 @@ function createDecoder({ compressionMethod }: ZipEntry): UnzipInflate | UnzipPas
   );
 }
 
-function readDataOffset(source: ByteSource, { localHeaderOffset }: ZipEntry): number {
-  const header = readRecord(source, localHeaderOffset, LOCAL_HEADER_SIZE_BYTES);
-  const nameSizeBytes = header.getUint16(26);
-  const extraFieldSizeBytes = header.getUint16(28);
-  return localHeaderOffset + LOCAL_HEADER_SIZE_BYTES + nameSizeBytes + extraFieldSizeBytes;
+function readDataOffset(source: ByteSource, { name, localHeaderOffset }: ZipEntry): number {
+  const headerBytes = readArchiveBytes(source, localHeaderOffset, LOCAL_HEADER.sizeBytes);
+  const header = LOCAL_HEADER.decodeRecord(headerBytes);
+  if (!header) {
+    throw new ArchiveError('damaged', `no local header at offset ${localHeaderOffset}`, name);
+  }
+  return localHeaderOffset + headerBytes.length + header.nameSizeBytes + header.extraFieldSizeBytes;
 }
