@@ -12,6 +12,15 @@ function readToday(phone: TestPhone) {
   return phone.readFootprints().at(-1)!;
 }
 
+it('says in the recording notification that the position is shared while paused', async () => {
+  const { platform, services } = await startTestPhone();
+  services.tracking.sendControl('pause');
+
+  services.tracking.setPositionShared(true);
+
+  expect(platform.sensorSource.recordingStatus.title).toBe('Paused · sharing position');
+});
+
 it('starts no sensor before the first-launch screen is answered', async () => {
   const phone = await startTestPhone({ isFirstLaunch: true });
 

@@ -23,8 +23,9 @@ function getTrackerConfiguration(services: CoreServices): TrackerConfiguration {
 function getRecordingStatus({ settings, tracking }: CoreServices): RecordingStatus {
   const { formatter } = settings;
   const footprint = tracking.todayFootprint;
+  const stateLabel = getStateLabel(tracking);
   return {
-    title: getStateLabel(tracking),
+    title: tracking.isPositionShared ? `${stateLabel} · sharing position` : stateLabel,
     text: footprint
       ? `Today: ${formatter.formatDistance(footprint.distanceM)}, ${formatter.formatAltitude(footprint.ascentM)} up`
       : 'Nothing recorded yet today',
