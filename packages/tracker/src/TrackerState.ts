@@ -26,9 +26,11 @@ export interface TrackerState {
   trackingState: TrackingState;
   /** `unknown` also stands for a report of low confidence and for no motion access. */
   activity: Activity;
+  /** The stationary timeout counts from this time. */
   lastMotionAt: number | null;
   /** When the latest Pause or ride started. */
   interruptedAt: number;
+  /** When the caller last had to store the state. */
   lastOutputAt: number;
   lastFix: Fix | null;
   /** The position at rest. Set from the start of logging until the next usable fix. */
@@ -78,8 +80,8 @@ export function createTrackerState(): TrackerState {
 }
 
 /**
- * A state that is unreadable, incomplete or of another version must not stop recording. The tracker then starts
- * afresh, continues the stored footprint, and keeps only the user's Pause.
+ * A state that is unreadable, incomplete or of another version must not stop recording. The tracker
+ * then starts from the initial state, continues the stored footprint, and keeps only the Pause.
  */
 export function restoreTrackerState(serializedState: string): TrackerState {
   let storedState: TrackerState | null;
@@ -89,8 +91,9 @@ export function restoreTrackerState(serializedState: string): TrackerState {
     storedState = null;
   }
   const initialState = createTrackerState();
-  if (storedState?.version === STATE_VERSION && hasShapeOf(storedState, initialState))
+  if (storedState?.version === STATE_VERSION && hasShapeOf(storedState, initialState)) {
     return storedState;
+  }
   const trackingState = storedState?.trackingState === 'paused' ? 'paused' : 'resting';
   return { ...initialState, trackingState };
 }

@@ -7,8 +7,10 @@ export interface NumberRange {
 /** From the shore of the Dead Sea to above the summit of Everest. */
 export const CALIBRATION_ALTITUDE_RANGE_M: NumberRange = { min: -500, max: 9000 };
 
+/** From a parking deck to an exhibition hall. */
 export const FLOOR_HEIGHT_RANGE_M: NumberRange = { min: 2, max: 8 };
 
+/** From a wait at a crossing to a lunch break. */
 export const STATIONARY_TIMEOUT_RANGE_MIN: NumberRange = { min: 1, max: 60 };
 
 /** Returns false for NaN. */

@@ -5,6 +5,7 @@ import {
   addPressure,
   climbStairs,
   collectSnapshots,
+  createFix,
   createActivityEvent,
   drive,
   getTime,
@@ -52,6 +53,14 @@ describe('initialization', () => {
 
     expect(points.map((point) => Math.round(point.altM))).toEqual(points.map(() => 1500));
     expect(footprints[0].peakM).toBeCloseTo(1500);
+  });
+
+  it('reruns when the first pressure sample arrives long after the last fix', () => {
+    const laterEvents = simulateLegs([walk(20)], { start: { t: getTime(3600) } });
+
+    const { snapshot } = replayEvents([createFix(0, { gpsAltM: 500 }), ...laterEvents]);
+
+    expectNear(snapshot.altM, 868, 1);
   });
 
   it('leaves earlier segments untouched when it reruns after a drive', () => {

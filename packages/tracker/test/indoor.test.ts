@@ -40,6 +40,14 @@ describe('state', () => {
     expect(transitions.map((entry) => entry.trackingState)).toEqual(['logging', 'resting']);
   });
 
+  it('is not indoor when the barometer was silent for as long as GPS', () => {
+    const events = simulateLegs([walk(50), walk(400, INDOORS)]).filter(
+      (event) => event.type !== 'pressure' || getElapsedS(event) < 40 || getElapsedS(event) > 350,
+    );
+
+    expect(replayEvents(events).snapshot.trackingState).toBe('logging');
+  });
+
   it.each([
     [[20, 20, 20], 'logging'],
     [[20, 20, 21, 20, 20], 'indoor'],
@@ -93,6 +101,12 @@ describe('floor', () => {
     expect(snapshot).toMatchObject({ trackingState: 'indoor', floor: 2 });
   });
 
+  it('includes the stairs that precede motion detection after a rest', () => {
+    const legs = [climbStairs(6), rest(600), climbStairs(9, { durationS: 45 }), rest(20)];
+
+    expect(replayIndoors(legs, { hasMotionActivity: false }).snapshot.floor).toBe(5);
+  });
+
   it('survives an hour of walking on one floor with changing weather', () => {
     const { snapshot } = replayIndoors([climbStairs(6), walk(4500)], {
       noise: { weatherDriftMPerH: 6, barometerSigmaM: 0.2 },
@@ -126,6 +140,22 @@ describe('floor', () => {
     ]);
 
     expect(totals.floorsClimbed).toBe(4);
+  });
+
+  it('counts as climbed when poor fixes stay near the entrance', () => {
+    const poorGps = { gpsCondition: 'gorge' };
+    const legs = [walk(50), climbStairs(18, { durationS: 90, ...poorGps }), rest(30, poorGps)];
+
+    const { totals } = replayLegs([...legs, walk(30, { speedMps: 0.3, ...poorGps })]);
+
+    expect(totals.floorsClimbed).toBe(6);
+  });
+
+  it('counts as climbed when the user rests upstairs with poor fixes', () => {
+    const poorGps = { gpsCondition: 'gorge' };
+    const legs = [walk(50), climbStairs(18, { durationS: 90, ...poorGps }), rest(600, poorGps)];
+
+    expect(replayLegs([...legs, walk(10, poorGps)]).totals.floorsClimbed).toBe(6);
   });
 
   it('is null without a barometer', () => {
@@ -189,6 +219,18 @@ describe('a 300 m climb in a gorge', () => {
 
   it('counts no floors', () => {
     expect(replayEvents(events).totals.floorsClimbed).toBe(0);
+  });
+
+  it('counts no floors for a stop in its first 300 m', () => {
+    const gorge = { gpsCondition: 'gorge' };
+    const legs = [
+      walk(100),
+      walk(150, { climbM: 30, ...gorge }),
+      rest(100, gorge),
+      walk(50, gorge),
+    ];
+
+    expect(replayLegs(legs).totals.floorsClimbed).toBe(0);
   });
 
   it('shows weak GPS when there is no fix at all', () => {

@@ -1,3 +1,4 @@
+import { createTracker } from '../src';
 import { replayEvents } from './replayEvents';
 import {
   createConfigurationEvent,
@@ -81,7 +82,7 @@ describe('restart', () => {
     expect(replay.processEvents(simulateLegs([walk(100)])).snapshot.trackingState).toBe('paused');
   });
 
-  it.each(['{"version":0}', '{"vers', 'null'])(
+  it.each(['{"version":0}', '{"version":1}', '{"vers', 'null'])(
     'continues the stored footprint from the state %s',
     (serializedState) => {
       const laterEvents = simulateLegs([walk(60)], { start: { t: getTime(100) } });
@@ -93,4 +94,15 @@ describe('restart', () => {
       expect(points.map((point) => point.pointIndex)).toEqual([0, 1, 2, 3]);
     },
   );
+});
+
+it('keeps the name of a stored footprint out of the state', () => {
+  const storedFootprint = { ...replayLegs([walk(60)]).footprints[0], name: 'Hafelekar' };
+  const tracker = createTracker({ findFootprint: () => storedFootprint });
+
+  for (const event of simulateLegs([walk(10)], { start: { t: getTime(100) } })) {
+    tracker.processEvent(event);
+  }
+
+  expect(tracker.serializeState()).not.toContain('Hafelekar');
 });

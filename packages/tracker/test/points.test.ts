@@ -181,3 +181,11 @@ it('excludes stops from the moving time', () => {
 
   expectNear(totals.movingTimeMs, 800_000, 30_000);
 });
+
+it('excludes the settling of the altitude after a climb from the moving time', () => {
+  const legs = [walk(250, { climbM: 50 }), rest(170)];
+
+  const { totals } = replayLegs(legs, { hasBarometer: false, hasMotionActivity: false });
+
+  expect(totals.movingTimeMs).toBeLessThan(300_000);
+});

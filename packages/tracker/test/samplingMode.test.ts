@@ -1,13 +1,16 @@
-import { PHONE_LATENCY } from '@hiking/simulator';
+import { DEFAULT_START, PHONE_LATENCY } from '@hiking/simulator';
 
+import { computeDistanceM } from '../src';
 import { expectNear } from './expectNear';
 import { replayEvents } from './replayEvents';
 import {
   createActivityEvent,
   createFix,
+  getElapsedS,
   getTime,
   replayInBackground,
   rest,
+  simulateLegs,
   walk,
 } from './scenarios';
 
@@ -50,6 +53,26 @@ describe('resting without motion access', () => {
   it('samples GPS again after 2 min', () => {
     expect(getAccuracyAfterStillFix(120)).toBe('high');
   });
+
+  it('keeps GPS on for under 10 % of the third hour without a signal', () => {
+    const replay = replayEvents([{ type: 'tick', t: getTime(0) }], { hasMotionActivity: false });
+
+    const accuracies = Array.from({ length: 3 * 240 }, (_, index) => {
+      replay.processEvent({ type: 'tick', t: getTime(15 * index) });
+      return replay.tracker.getSamplingMode().locationAccuracy;
+    });
+
+    const highCount = accuracies.slice(-240).filter((accuracy) => accuracy === 'high').length;
+    expectNear(highCount / 240, 0.08, 0.02);
+  });
+});
+
+it('starts the track where the phone rested when GPS starts 30 s into the walk', () => {
+  const events = simulateLegs([rest(900), walk(100)], PHONE_LATENCY).filter(
+    (event) => event.type !== 'location' || getElapsedS(event) < 10 || getElapsedS(event) >= 930,
+  );
+
+  expect(computeDistanceM(DEFAULT_START, replayEvents(events).points[0])).toBeLessThan(1);
 });
 
 it.each([true, false])(

@@ -1,8 +1,10 @@
 import { expectNear } from './expectNear';
 import { replayEvents } from './replayEvents';
 import {
+  climbStairs,
   createActivityEvent,
   createConfigurationEvent,
+  createFix,
   drive,
   getElapsedS,
   getTime,
@@ -52,6 +54,26 @@ describe('with activity data', () => {
     expect(getTransitions(replay).at(-1)).toEqual([700, 'resting']);
   });
 
+  it('saves no point for a drift of the position while the activity is stationary', () => {
+    const driftingFixes = Array.from({ length: 100 }, (_, index) =>
+      createFix(140 + index, { northM: 125, eastM: index }),
+    );
+
+    const { points } = replayLegs([walk(125), rest(40)]).processEvents(driftingFixes);
+
+    expect(points).toHaveLength(3);
+  });
+
+  it('credits a slow climb during which the activity is stationary for 150 s', () => {
+    const events = insertEvents(
+      simulateLegs([walk(120, { speedMps: 0.3, climbM: 60 }), rest(20)]),
+      createActivityEvent(100, 'stationary'),
+      createActivityEvent(250, 'walking'),
+    );
+
+    expectNear(replayEvents(events).totals.ascentM, 60, 1);
+  });
+
   it('credits the movement that precedes a late activity event', () => {
     const { totals } = replayLegs([rest(60), walk(200, { climbM: 40 }), rest(60)], {
       activityDelayS: 45,
@@ -81,9 +103,9 @@ describe('without activity data', () => {
     expect(replay.transitions).toEqual([]);
   });
 
-  it('starts when the receiver reports no speed', () => {
+  it.each([null, 0])('starts when speedMps is always %s', (speedMps) => {
     const events = modifyEvents(simulateLegs([walk(200)], NO_MOTION_ACCESS), 'location', () => ({
-      speedMps: null,
+      speedMps,
     }));
 
     expectNear(replayEvents(events).totals.distanceM, 200, 10);
@@ -94,6 +116,12 @@ describe('without activity data', () => {
       [walk(100), walk(120, { speedMps: 0.1, climbM: 100 })],
       NO_MOTION_ACCESS,
     );
+
+    expect(getTransitions(replay)).toEqual([[30, 'logging']]);
+  });
+
+  it('keeps logging on a climb of 100 m/h', () => {
+    const replay = replayLegs([walk(100), climbStairs(25, { durationS: 900 })], NO_MOTION_ACCESS);
 
     expect(getTransitions(replay)).toEqual([[30, 'logging']]);
   });

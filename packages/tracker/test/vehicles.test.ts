@@ -4,10 +4,13 @@ import { computeDistanceM } from '../src';
 import { expectNear } from './expectNear';
 import { replayEvents } from './replayEvents';
 import {
+  addPressure,
   createActivityEvent,
   drive,
   getSegmentStartReasons,
+  getTime,
   INDOORS,
+  insertEvents,
   replayInBackground,
   replayLegs,
   rest,
@@ -104,4 +107,66 @@ it('records a sprint that was briefly suspected to be a ride', () => {
   ]);
 
   expectNear(totals.distanceM, 300, 6);
+});
+
+it('logs at once when Resume follows a drive without activity data', () => {
+  const events = insertEvents(
+    simulateLegs([drive(1500, { speedMps: 15 }), walk(20)], NO_MOTION_ACCESS),
+    { type: 'pause', t: getTime(0) },
+    { type: 'resume', t: getTime(105) },
+  );
+
+  expect(replayEvents(events).snapshot.trackingState).toBe('logging');
+});
+
+describe('a false automotive report during a walk', () => {
+  const events = insertEvents(simulateLegs([walk(500)]), createActivityEvent(100, 'automotive'));
+
+  it('is no ride when the platform replaces it after 10 s', () => {
+    const { points } = replayEvents(insertEvents(events, createActivityEvent(110, 'walking')));
+
+    expect(getSegmentStartReasons(points)).not.toContain('vehicle');
+  });
+
+  it('loses no distance when the platform never replaces it', () => {
+    expectNear(replayEvents(events).totals.distanceM, 500, 10);
+  });
+});
+
+describe.each([
+  ['a cable car', { speedMps: 5, climbM: 500 }],
+  ['a descending cable car', { speedMps: 5, climbM: -500 }],
+  ['a chairlift', { speedMps: 2.5, climbM: 300 }],
+])('%s between two flat walks', (_, lift) => {
+  // The ride lasts from 200 s to 500 s.
+  const legs = [walk(250), drive(300 * lift.speedMps, lift), walk(250)];
+  const events = simulateLegs(legs, NO_MOTION_ACCESS);
+
+  it('adds nothing to the totals when the activity is stationary', () => {
+    const { totals } = replayEvents(
+      insertEvents(
+        events,
+        createActivityEvent(0, 'walking'),
+        createActivityEvent(200, 'stationary'),
+        createActivityEvent(501, 'walking'),
+      ),
+    );
+
+    expect(totals).toMatchObject({ distanceM: expect.closeTo(500, -1), ascentM: 0, descentM: 0 });
+  });
+
+  it('adds under a tenth of its height without activity data', () => {
+    const { ascentM, descentM } = replayEvents(events).totals;
+
+    expect(ascentM + descentM).toBeLessThan(Math.abs(lift.climbM) / 10);
+  });
+});
+
+it('does not mistake a run in gusty wind for a lift', () => {
+  const events = addPressure(
+    simulateLegs([{ type: 'run', distanceM: 1000, climbM: 100, speedMps: 3 }]),
+    (elapsedS) => (elapsedS % 30 >= 10 && elapsedS % 30 < 18 ? -1 : 0),
+  );
+
+  expectNear(replayEvents(events).totals.distanceM, 1000, 10);
 });

@@ -9,12 +9,18 @@ import {
   type AltitudeChange,
   type AltitudeFusion,
 } from './altitudeFusion';
-import { createGpsAltitudeFilter, filterGpsAltitude, type GpsAltitude } from './gpsAltitudeFilter';
+import {
+  createGpsAltitudeFilter,
+  filterGpsAltitude,
+  type GpsAltitude,
+  type GpsAltitudeVerdict,
+} from './gpsAltitudeFilter';
 import { correctOffset } from './offsetCorrection';
 import { updateTemperatureScale } from './temperatureScale';
 
 /** From below the Dead Sea to above an airliner. */
 const GPS_ALTITUDE_RANGE_M: NumberRange = { min: -1000, max: 15_000 };
+/** Platforms mark an invalid altitude with a `vAccM` that is zero, negative or huge. */
 const V_ACC_RANGE_M: NumberRange = { min: 0.01, max: 10_000 };
 /** Assumed for receivers that report no vertical accuracy. */
 const DEFAULT_V_ACC_M = 20;
@@ -58,11 +64,21 @@ export function fuseGpsAltitude(
     return { climbM: 0, isReinitialized: false, correctionM: stepOffset(fusion, measurement) };
   }
   if (!detectBarometerOutage(fusion, measuredAt, isAtRest)) return NO_ALTITUDE_CHANGE;
+  return followGpsAltitude(fusion, { ...measurement, altM: gps.altM }, previousAltM, verdict);
+}
 
+/** Without a live barometer, moves the relative altitude by the change of the filtered altitude. */
+function followGpsAltitude(
+  fusion: AltitudeFusion,
+  filtered: GpsAltitude,
+  previousAltM: number,
+  verdict: GpsAltitudeVerdict,
+): AltitudeChange {
+  const { measuredAt } = filtered;
   const isGap = verdict === 'resumed' || isBarometricAltitudeObsolete(fusion, measuredAt);
   fusion.source = 'gps';
   // The correction of an error moves the offset, so that it also reaches the recorded altitudes.
-  const changeM = verdict === 'corrected' ? 0 : gps.altM - previousAltM;
+  const changeM = verdict === 'corrected' ? 0 : filtered.altM - previousAltM;
   const wasInitialized = fusion.correction.initializationWeight === null;
   const isRestarted = (isGap || verdict === 'corrected') && reinitializeOffset(fusion, measuredAt);
   fusion.relativeAltM += changeM;
@@ -70,7 +86,7 @@ export function fuseGpsAltitude(
   return {
     climbM: isGap ? 0 : changeM,
     isReinitialized: isRestarted && (isGap || wasInitialized),
-    correctionM: stepOffset(fusion, { ...measurement, altM: gps.altM }),
+    correctionM: stepOffset(fusion, filtered),
   };
 }
 

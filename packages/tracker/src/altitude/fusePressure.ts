@@ -37,7 +37,7 @@ export function fusePressure(
   const changeM = isGap && source === 'gps' ? 0 : scaledM - (outage?.climbM ?? 0);
 
   if (!isAtRest) weatherHold.residualM = 0;
-  const weatherM = isAtRest ? absorbWeatherM(weatherHold, changeM, measuredAt, intervalMs) : 0;
+  const weatherM = isAtRest ? absorbWeatherM(weatherHold, changeM, barometer, intervalMs) : 0;
   const climbM = changeM - (weatherM ?? 0);
   fusion.relativeAltM += climbM;
   fusion.correction.uncorrectedClimbM += climbM;
@@ -56,15 +56,12 @@ function startBarometer(
   measuredAt: number,
 ): AltitudeChange {
   fusion.barometer = createPressureFilter(pressureHPa, measuredAt);
-  if (fusion.offsetM !== null) {
-    const isObsolete =
-      measuredAt - (fusion.gps?.lastMeasurement.measuredAt ?? measuredAt) > MAX_GAP_MS;
-    return {
-      ...NO_ALTITUDE_CHANGE,
-      isReinitialized: isObsolete && reinitializeOffset(fusion, measuredAt),
-    };
+  if (fusion.offsetM === null) {
+    // The standard atmosphere gives the altitude until a fix arrives.
+    fusion.offsetM = fusion.barometer.heightM;
+    return { ...NO_ALTITUDE_CHANGE, correctionM: fusion.offsetM };
   }
-  // The standard atmosphere gives the altitude until a fix arrives.
-  fusion.offsetM = fusion.barometer.heightM;
-  return { ...NO_ALTITUDE_CHANGE, correctionM: fusion.offsetM };
+  const gpsAgeMs = fusion.gps ? measuredAt - fusion.gps.lastMeasurement.measuredAt : 0;
+  const isReinitialized = gpsAgeMs > MAX_GAP_MS && reinitializeOffset(fusion, measuredAt);
+  return { ...NO_ALTITUDE_CHANGE, isReinitialized };
 }

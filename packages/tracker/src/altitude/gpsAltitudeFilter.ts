@@ -9,6 +9,7 @@ import {
 const SMOOTHING_MS = 20 * SECOND_MS;
 /** A step between fixes that exceeds this, plus the possible climb, is a spike. */
 const MAX_STEP_M = 30;
+/** Faster than a runner climbs. */
 const MAX_VERTICAL_SPEED_MPS = 1;
 /** After this many consecutive spikes, the earlier altitude was the wrong one. */
 const MAX_SPIKE_COUNT = 10;
@@ -20,6 +21,12 @@ export interface GpsAltitude {
   vAccM: number;
   measuredAt: number;
 }
+
+/**
+ * The meaning of a change of the filter's output: a climb (`accepted`), unobserved travel
+ * (`resumed`), or the correction of an error (`corrected`).
+ */
+export type GpsAltitudeVerdict = 'accepted' | 'resumed' | 'corrected' | 'rejected';
 
 export interface GpsAltitudeFilter {
   lastMeasurement: GpsAltitude;
@@ -44,14 +51,11 @@ export function createGpsAltitudeFilter(measurement: GpsAltitude): GpsAltitudeFi
   };
 }
 
-/**
- * Returns the meaning of the change of `filter.altM`: a climb (`accepted`), unobserved travel
- * (`resumed`), or the correction of an error (`corrected`).
- */
+/** Updates `filter.altM`, unless `measurement` is a spike. */
 export function filterGpsAltitude(
   filter: GpsAltitudeFilter,
   measurement: GpsAltitude,
-): 'accepted' | 'resumed' | 'corrected' | 'rejected' {
+): GpsAltitudeVerdict {
   const intervalMs = measurement.measuredAt - filter.lastMeasurement.measuredAt;
   const maxStepM = MAX_STEP_M + (MAX_VERTICAL_SPEED_MPS * intervalMs) / SECOND_MS;
   const isSpike = Math.abs(measurement.altM - filter.lastMeasurement.altM) > maxStepM;

@@ -8,6 +8,7 @@ const NOISE_MARGIN_RATIO = 3;
 const MAX_GUST_DURATION_MS = 12 * SECOND_MS;
 /** In gusty wind, several gusts can follow each other without a lull. */
 const MAX_GUST_SERIES_DURATION_MS = 40 * SECOND_MS;
+/** The wind counts as gusty for this long after a gust, which bridges the lulls. */
 const GUSTY_TIMEOUT_MS = 2 * MINUTE_MS;
 
 /** Holds the height during an abrupt pressure change until the change ends or proves real. */

@@ -2,11 +2,13 @@ import { MINUTE_MS, SECOND_MS } from '../durations';
 
 /** Only fixes of this vertical accuracy or better correct an initialized offset. */
 const GOOD_V_ACC_M = 10;
+/** The fraction of the difference from GPS that one step removes. */
 const CORRECTION_GAIN = 0.05;
 /** GPS altitude errors last for minutes. A step on every fix would copy them into the altitude. */
 const CORRECTION_INTERVAL_MS = 45 * SECOND_MS;
 /** Where good fixes are rare, they catch up on the steps of this much time. */
 const MAX_BACKLOG_MS = 4 * MINUTE_MS;
+/** The weather takes about this long to make a calibration as uncertain as a good fix. */
 const CALIBRATION_DURATION_MS = 30 * MINUTE_MS;
 
 /**

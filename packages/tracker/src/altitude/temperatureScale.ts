@@ -8,6 +8,7 @@ const SCALE_RANGE: NumberRange = { min: 0.85, max: 1.15 };
 const INITIAL_SCALE_VARIANCE = 0.055 ** 2;
 /** The weather moves the pressure altitude by about 5 m in an hour. */
 const WEATHER_VARIANCE_M2_PER_H = 5 ** 2;
+/** Closer fixes share the same error and add no information. */
 const UPDATE_INTERVAL_MS = 30 * SECOND_MS;
 /** GPS errors are correlated, so this many updates count as one independent measurement. */
 const CORRELATED_UPDATE_COUNT = 3;

@@ -1,6 +1,7 @@
 import { calibrateAltitude } from '../altitude/altitudeFusion';
 import { calibrateFloor } from '../indoor/floors';
 import { isSelfPropelled } from '../motion/motionDetection';
+import { createSpeedEstimation } from '../motion/speedEstimation';
 import { createVehicleDetection } from '../motion/vehicleDetection';
 import { createRecorder } from '../recording/Recorder';
 import type { SensorEvent, TrackerConfiguration, TrackerEvent } from '../TrackerEvent';
@@ -42,6 +43,8 @@ function startLogging(state: TrackerState): void {
 function resumeTracking(state: TrackerState): void {
   if (state.trackingState !== 'paused') return;
   state.trackingState = 'resting';
+  if (state.activity !== 'automotive') state.vehicle = createVehicleDetection();
+  state.speed = createSpeedEstimation();
   // Without activity data, the tap is the best evidence that the user moves on.
   state.lastMotionAt = state.activity === 'unknown' ? state.clock.now : null;
 }

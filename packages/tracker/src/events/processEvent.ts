@@ -1,22 +1,17 @@
-import { resumeAltitude } from '../altitude/altitudeFusion';
 import { MINUTE_MS, SECOND_MS } from '../durations';
-import { createSignalMonitor } from '../indoor/signalLoss';
 import { updateGpsProbe } from '../motion/gpsProbe';
-import { createMotionDetection } from '../motion/motionDetection';
-import { createSpeedEstimation } from '../motion/speedEstimation';
 import { detectVehicleFromActivity, expireRide } from '../motion/vehicleDetection';
-import { createPath } from '../position/path';
-import { endSegment, flushFootprint } from '../recording/Recorder';
+import { flushFootprint } from '../recording/Recorder';
 import type { MeasuredMovement } from '../recording/Sample';
 import { getInterruption, updateTrackingState } from '../stateMachine';
-import type { Activity, TrackerEvent } from '../TrackerEvent';
+import type { TrackerEvent } from '../TrackerEvent';
 import type { EventContext, TrackerState } from '../TrackerState';
 import { advanceTime } from './advanceTime';
-import { applyAltitudeChange } from './applyAltitudeChange';
 import { processCommand } from './processCommand';
 import { processLocation } from './processLocation';
 import { processPressure } from './processPressure';
 import { routeMovement } from './routeMovement';
+import { updateInterruption } from './updateInterruption';
 import { validateEvent } from './validateEvent';
 
 /** Bounds how far the stored totals lag behind the live totals. */
@@ -25,8 +20,6 @@ const TOTALS_SAVE_INTERVAL_MS = 30 * SECOND_MS;
 const STOP_DURATION_MS = 5 * SECOND_MS;
 /** Keeps the stored pressure recent enough to tell weather from travel after a restart. */
 const CHECKPOINT_INTERVAL_MS = 10 * MINUTE_MS;
-/** A shorter ride is a false `automotive` report, which must not end the segment group. */
-const MIN_RIDE_DURATION_MS = 30 * SECOND_MS;
 
 export function processEvent(context: EventContext, event: TrackerEvent): void {
   validateEvent(event);
@@ -37,12 +30,7 @@ export function processEvent(context: EventContext, event: TrackerEvent): void {
   advanceTime(state, event);
   if (state.vehicle.isInVehicle) expireRide(state.vehicle, state.clock.now);
   const movement = applyEvent(context, event);
-  const interruption = getInterruption(state);
-  if (interruption !== previousInterruption) {
-    if (previousInterruption === 'vehicle') endRide(state);
-    if (interruption) beginInterruption(state);
-    else endInterruption(context);
-  }
+  updateInterruption(context, previousInterruption);
   updateTrackingState(state);
   routeMovement(context, movement);
   scheduleGpsProbe(state);
@@ -67,40 +55,13 @@ function applyEvent(context: EventContext, event: TrackerEvent): MeasuredMovemen
     case 'pressure':
       return processPressure(context, event);
     case 'activity':
-      applyActivity(state, event.confidence === 'low' ? 'unknown' : event.activity);
+      state.activity = event.confidence === 'low' ? 'unknown' : event.activity;
+      detectVehicleFromActivity(state.vehicle, state.activity);
       return null;
     default:
       processCommand(context, event);
       return null;
   }
-}
-
-function applyActivity(state: TrackerState, activity: Activity): void {
-  // Only movement after this report may contradict it.
-  if (activity === 'stationary' && state.activity !== 'stationary') {
-    state.speed = createSpeedEstimation();
-    state.motion = createMotionDetection();
-  }
-  state.activity = activity;
-  detectVehicleFromActivity(state.vehicle, activity);
-}
-
-function beginInterruption(state: TrackerState): void {
-  state.interruptedAt = state.clock.now;
-  state.sampleBuffer = [];
-  state.path = createPath();
-  state.signal = createSignalMonitor(state.clock.now);
-  endSegment(state.recorder, 'pause');
-}
-
-function endRide({ clock, interruptedAt, recorder }: TrackerState): void {
-  if (clock.now - interruptedAt >= MIN_RIDE_DURATION_MS) endSegment(recorder, 'vehicle');
-}
-
-function endInterruption(context: EventContext): void {
-  const { state } = context;
-  state.path = createPath();
-  applyAltitudeChange(context, resumeAltitude(state.altitude, state.clock.now));
 }
 
 function scheduleGpsProbe(state: TrackerState): void {
@@ -117,8 +78,9 @@ function isSaveDue({ clock, lastOutputAt, recorder }: TrackerState, event: Track
   if (event.type !== 'tick' && event.type !== 'location' && event.type !== 'pressure') return true;
 
   const unsavedMs = clock.now - lastOutputAt;
-  if (!recorder.hasUnsavedChanges)
+  if (!recorder.hasUnsavedChanges) {
     return event.type === 'pressure' && unsavedMs >= CHECKPOINT_INTERVAL_MS;
+  }
   const lastProgressAt = (recorder.footprint?.endedAt ?? 0) + clock.offsetMs;
   const hasStopped =
     lastProgressAt >= lastOutputAt && clock.now - lastProgressAt >= STOP_DURATION_MS;

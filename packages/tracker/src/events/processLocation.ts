@@ -1,14 +1,11 @@
 import { getLiveBarometer, NO_ALTITUDE_CHANGE } from '../altitude/altitudeFusion';
 import { fuseGpsAltitude, parseGpsAltitude } from '../altitude/fuseGpsAltitude';
-import { SECOND_MS } from '../durations';
-import { estimateDistanceM } from '../geodesy';
 import { monitorFix } from '../indoor/signalLoss';
 import { createMotionDetection, detectHorizontalMotion } from '../motion/motionDetection';
 import { createSpeedEstimation, estimateSpeedMps } from '../motion/speedEstimation';
-import { MAX_FIX_INTERVAL_MS } from '../motion/Streak';
 import { detectVehicleFromSpeed, isVehicleMoving } from '../motion/vehicleDetection';
 import { parseFix, validateFix } from '../position/fixValidation';
-import { GOOD_H_ACC_M, USABLE_H_ACC_M, type MeasuredFix } from '../position/MeasuredFix';
+import { USABLE_H_ACC_M, type MeasuredFix } from '../position/MeasuredFix';
 import { createPath, extendPath, isDisconnected } from '../position/path';
 import { endSegment } from '../recording/Recorder';
 import { NO_MOVEMENT, type MeasuredMovement } from '../recording/Sample';
@@ -16,11 +13,7 @@ import { isAtRest, reportMeasuredMotion } from '../stateMachine';
 import type { LocationEvent } from '../TrackerEvent';
 import type { EventContext, TrackerState } from '../TrackerState';
 import { applyAltitudeChange } from './applyAltitudeChange';
-import { routeMovement } from './routeMovement';
-
-const WALKING_SPEED_MPS = 1.3;
-/** A brisk walk during slow activity detection and a slow GPS warm-up. */
-const MAX_ORIGIN_DISTANCE_M = 150;
+import { recordOrigin } from './recordOrigin';
 
 /** Returns the movement since the previous fix, or null when the fix is not usable. */
 export function processLocation(
@@ -80,21 +73,4 @@ function detectMotion(state: TrackerState, fix: MeasuredFix, speedMps: number): 
   detectVehicleFromSpeed(state.vehicle, state.activity, { speedMps, climbRateMps, measuredAt });
   if (state.activity === 'automotive' && !state.vehicle.isInVehicle) state.activity = 'unknown';
   if (detectHorizontalMotion(state.motion, fix, speedMps)) reportMeasuredMotion(state);
-}
-
-/** In the background, GPS starts after the first steps. The track starts where the phone rested. */
-function recordOrigin(context: EventContext, firstFix: MeasuredFix): void {
-  const { state } = context;
-  const { origin } = state;
-  state.origin = null;
-  if (!origin || Math.max(origin.hAccM, firstFix.hAccM) > GOOD_H_ACC_M) return;
-
-  const distanceM = estimateDistanceM(origin, firstFix);
-  const measuredAt = firstFix.measuredAt - Math.ceil(distanceM / WALKING_SPEED_MPS) * SECOND_MS;
-  const wasGpsOff = measuredAt - origin.measuredAt > MAX_FIX_INTERVAL_MS;
-  if (!wasGpsOff || distanceM > MAX_ORIGIN_DISTANCE_M) return;
-
-  state.path = createPath();
-  extendPath(state.path, { ...origin, measuredAt }, 0);
-  routeMovement(context, { ...NO_MOVEMENT, measuredAt });
 }

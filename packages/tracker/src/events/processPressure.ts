@@ -1,7 +1,7 @@
 import { fusePressure } from '../altitude/fusePressure';
 import type { PressureFilter } from '../altitude/pressureFilter';
 import { MIN_SAMPLE_INTERVAL_MS, SECOND_MS } from '../durations';
-import { countFloorsClimbed, monitorClimb } from '../indoor/signalLoss';
+import { confirmFloorsClimbed, monitorClimb } from '../indoor/signalLoss';
 import { detectVerticalMotion } from '../motion/motionDetection';
 import { exceedsPedestrianClimbRate } from '../motion/vehicleDetection';
 import { isStandingStill } from '../position/path';
@@ -11,6 +11,7 @@ import { isLogging, reportMeasuredMotion } from '../stateMachine';
 import type { PressureEvent } from '../TrackerEvent';
 import type { EventContext, TrackerState } from '../TrackerState';
 import { applyAltitudeChange } from './applyAltitudeChange';
+import { isRecording } from './routeMovement';
 
 /** From above the summit of Everest to a deep mine. */
 const PRESSURE_RANGE_HPA: NumberRange = { min: 250, max: 1300 };
@@ -46,7 +47,10 @@ export function processPressure(
   const floorChange = monitorClimb(signal, indoorClimbM, configuration.floorHeightM, measuredAt);
   // The activity is `stationary` in an elevator.
   if (floorChange !== 0 && state.trackingState === 'indoor') state.lastMotionAt = clock.now;
-  const floorsClimbed = countFloorsClimbed(signal, floorChange, state.path.position);
+  // A buffered sample can expire, so the floors wait for a sample that is recorded.
+  const floorsClimbed = isRecording(state, measuredAt)
+    ? confirmFloorsClimbed(signal, state.path.position)
+    : 0;
   return { measuredAt, distanceM: 0, climbM, floorChange, floorsClimbed };
 }
 
@@ -59,7 +63,7 @@ function resumeAfterSensorSleep({ clock, fixValidation, signal }: TrackerState):
 }
 
 function detectMotion(state: TrackerState, barometer: PressureFilter): void {
-  if (exceedsPedestrianClimbRate(barometer.climbRateMps)) {
+  if (!isLogging(state) && exceedsPedestrianClimbRate(barometer.climbRateMps)) {
     // A cable car must not start logging, or be credited to the walk that follows it.
     state.sampleBuffer = [];
     state.motion.climbAnchor = null;

@@ -31,7 +31,7 @@ export function routeMovement(context: EventContext, movement: MeasuredMovement 
   }
 }
 
-function isRecording(state: TrackerState, measuredAt: number): boolean {
+export function isRecording(state: TrackerState, measuredAt: number): boolean {
   if (getInterruption(state) || isRideSuspected(state.vehicle, measuredAt)) return false;
   const lastMotionAt = state.lastMotionAt ?? 0;
   // A late batch can deliver the fixes of a walk after the tracker has come to rest.

@@ -22,8 +22,9 @@ export function validateEvent(event: TrackerEvent): void {
     throw new RangeError(`floor must be an integer, got ${event.floor}`);
   } else if (event.type === 'configuration') {
     const { floorHeightM, stationaryTimeoutMin } = event.configuration;
-    if (floorHeightM !== undefined)
+    if (floorHeightM !== undefined) {
       assertInRange('floorHeightM', floorHeightM, FLOOR_HEIGHT_RANGE_M);
+    }
     if (stationaryTimeoutMin !== undefined) {
       assertInRange('stationaryTimeoutMin', stationaryTimeoutMin, STATIONARY_TIMEOUT_RANGE_MIN);
     }

@@ -6,6 +6,7 @@ import { clampToRange, FLOOR_HEIGHT_RANGE_M, isInRange } from '../ranges';
 const FLOOR_HYSTERESIS_M = 0.5;
 /** A floor is settled when the height is this steady. Even a slow climb changes it faster. */
 const SETTLED_TOLERANCE_M = 0.4;
+/** As long as the median window of the pressure, and longer than a turn on a landing. */
 const SETTLED_DURATION_MS = 5 * SECOND_MS;
 /** Covers the noise and a phone that moves from the pocket to the hand. */
 const SAME_LEVEL_M = 1;

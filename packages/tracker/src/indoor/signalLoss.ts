@@ -6,10 +6,13 @@ import { createFloorEstimate, updateFloor, type FloorEstimate } from './floors';
 
 /** The signal is lost after `SIGNAL_TIMEOUT_MS` without a fix of this accuracy. */
 const SIGNAL_H_ACC_M = 50;
+/** Longer than an underpass or a GPS warm-up. */
 const SIGNAL_TIMEOUT_MS = MINUTE_MS;
+/** This many consecutive good fixes end the loss. A single one can come through a window. */
 const RECOVERY_FIX_COUNT = 3;
 /** A hiker in a gorge leaves this radius around the last signal within `ENTRANCE_TIMEOUT_MS`. */
 const ENTRANCE_RADIUS_M = 50;
+/** Time to leave `ENTRANCE_RADIUS_M` at 0.3 m/s, the speed of a steep climb. */
 const ENTRANCE_TIMEOUT_MS = 3 * MINUTE_MS;
 /** Larger than nearly every building. */
 const MAX_INDOOR_TRAVEL_M = 300;
@@ -88,21 +91,19 @@ export function monitorClimb(
     markOutdoors(loss);
     return 0;
   }
-  return updateFloor(loss.floorEstimate, climbM, floorHeightM, now);
+  const floorChange = updateFloor(loss.floorEstimate, climbM, floorHeightM, now);
+  loss.unconfirmedFloorCount += Math.max(0, floorChange);
+  return floorChange;
 }
 
 /** Returns the floors to add to the total. They are withheld until `position` shows a building. */
-export function countFloorsClimbed(
-  monitor: SignalMonitor,
-  floorChange: number,
-  position: MeasuredFix | null,
-): number {
+export function confirmFloorsClimbed(monitor: SignalMonitor, position: MeasuredFix | null): number {
   const { loss } = monitor;
-  if (!loss || loss.isOutdoors) return 0;
-  const floorCount = loss.unconfirmedFloorCount + Math.max(0, floorChange);
-  const isConfirmed = !position || indicatesBuilding(position, loss, monitor.lastSignalAt);
-  loss.unconfirmedFloorCount = isConfirmed ? 0 : floorCount;
-  return isConfirmed ? floorCount : 0;
+  if (!loss || loss.isOutdoors || loss.unconfirmedFloorCount === 0) return 0;
+  if (position && !indicatesBuilding(position, loss, monitor.lastSignalAt)) return 0;
+  const floorCount = loss.unconfirmedFloorCount;
+  loss.unconfirmedFloorCount = 0;
+  return floorCount;
 }
 
 export function detectSignalLoss(monitor: SignalMonitor, now: number): void {
@@ -117,7 +118,7 @@ export function detectSignalLoss(monitor: SignalMonitor, now: number): void {
   };
 }
 
-/** The user stayed near the entrance or returned to it, or no poor fix shows otherwise. */
+/** The user stayed near the entrance or returned to it, or no fix arrived since entering. */
 function indicatesBuilding(position: MeasuredFix, loss: SignalLoss, lastSignalAt: number): boolean {
   const isConclusive =
     position.hAccM <= SIGNAL_H_ACC_M || position.measuredAt - lastSignalAt >= ENTRANCE_TIMEOUT_MS;

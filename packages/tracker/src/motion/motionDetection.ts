@@ -4,15 +4,19 @@ import { GOOD_H_ACC_M, type MeasuredFix } from '../position/MeasuredFix';
 import type { Activity } from '../TrackerEvent';
 import { extendStreak, getStreakDurationMs, type Streak } from './Streak';
 
+/** Slower than a stroll, faster than the speed noise of a phone at rest. */
 const MOTION_SPEED_MPS = 0.5;
+/** Longer than a few steps around a camp. */
 const MOTION_SPEED_DURATION_MS = 30 * SECOND_MS;
 /** Beyond the errors of both fixes. Detects a scramble that is slower than the speed rule. */
 const MOTION_DISPLACEMENT_M = 30;
+/** Over a longer time, the drift of the position error could add up to the displacement. */
 const DISPLACEMENT_WINDOW_MS = 5 * MINUTE_MS;
 /** 160 m/h: slower than a tired climber, faster than the pressure change of a storm front. */
 const STARTING_CLIMB_M = 8;
 /** 80 m/h: a climber in deep snow or at high altitude. */
 const CONTINUING_CLIMB_M = 4;
+/** The time for either climb. It equals the default stationary timeout. */
 const CLIMB_WINDOW_MS = 3 * MINUTE_MS;
 
 interface MeasuredHeight {

@@ -4,12 +4,13 @@ import type { Activity } from '../TrackerEvent';
 import { isSelfPropelled } from './motionDetection';
 import { extendStreak, getStreakDurationMs, isStreakActive, type Streak } from './Streak';
 
-/** 25 km/h. */
+/** 25 km/h: only a sprinter is faster. */
 const MAX_RUNNING_SPEED_MPS = 7;
-/** 43 km/h. */
+/** 43 km/h: a cyclist is faster only downhill or in a race. */
 const MAX_CYCLING_SPEED_MPS = 12;
 /** Longer than a burst of multipath errors. */
 const RIDE_START_DURATION_MS = 15 * SECOND_MS;
+/** From a steep climb to a run. */
 const PEDESTRIAN_SPEED_RANGE_MPS: NumberRange = { min: 0.3, max: 4 };
 /** Slower than a chairlift. */
 const WALKING_SPEED_RANGE_MPS: NumberRange = { min: 0.3, max: 2.2 };

@@ -7,6 +7,7 @@ import type { MeasuredFix } from './MeasuredFix';
 const MAX_FUTURE_MS = 30 * SECOND_MS;
 /** An older fix is either part of a late batch or cached from before the run. */
 const MAX_FRESH_AGE_MS = 30 * SECOND_MS;
+/** An old fix that follows the previous fix within this time is part of a late batch. */
 const MAX_BATCH_INTERVAL_MS = MINUTE_MS;
 /** A sprint from standstill. */
 const SPEED_MARGIN_MPS = 10;

@@ -4,6 +4,7 @@ import { clampToRange, type NumberRange } from '../ranges';
 import type { Position } from '../TrackerSnapshot';
 import type { MeasuredFix } from './MeasuredFix';
 
+/** Enough for a stable variance, few enough to follow a change from open sky to forest. */
 const AVERAGED_FIX_COUNT = 30;
 /** Consecutive second differences of white noise have a covariance of -4 σ² on each of two axes. */
 const COVARIANCE_PER_VARIANCE = -8;

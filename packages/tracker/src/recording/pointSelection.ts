@@ -2,7 +2,9 @@ import { computeDistanceM, estimateDistanceM } from '../geodesy';
 import type { UncertainPosition } from '../position/MeasuredFix';
 import type { Sample } from './Sample';
 
+/** About one storey, and well above the noise of the filtered altitude. */
 const MIN_ALTITUDE_CHANGE_M = 3;
+/** Keeps the shape of a trail with about 20 points per kilometer. */
 const MIN_DISTANCE_M = 50;
 /** Bounds the error of `estimateDistanceM`, so that only the last meter needs the geodesic. */
 const ESTIMATE_TOLERANCE_M = 1;
