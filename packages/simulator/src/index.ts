@@ -10,9 +10,4 @@ export { DEFAULT_START } from './scenarios/Scenario';
 export type { Leg, PathPoint, Scenario, ScenarioStart } from './scenarios/Scenario';
 export { PHONE_LATENCY, SensorModel, type SensorOptions } from './sensors/SensorModel';
 export { drawRealisticNoise, type SensorNoise } from './sensors/SensorNoise';
-export {
-  generateEvents,
-  simulateScenario,
-  simulateWalk,
-  type Simulation,
-} from './simulateScenario';
+export { generateEvents, simulateScenario, simulateWalk } from './simulateScenario';

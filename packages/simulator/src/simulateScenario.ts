@@ -4,7 +4,7 @@ import { generateTruth, type TruthSample, type TruthTotals } from './scenarios/g
 import type { Scenario, TravelLeg } from './scenarios/Scenario';
 import { SensorModel, type SensorOptions } from './sensors/SensorModel';
 
-export interface Simulation {
+interface Simulation {
   events: SensorEvent[];
   /** One sample per second. */
   truth: TruthSample[];

@@ -31,3 +31,9 @@ it('does not fill a clock step of 1,024 weeks', () => {
 
   expect(getTickTimes([createEvent(0), createEvent(stepMs)])).toEqual([stepMs]);
 });
+
+it('does not step back for a late fix without receivedAt', () => {
+  const events = [createEvent(60_000), { type: 'location', t: 10_000 }, createEvent(62_000)];
+
+  expect(getTickTimes(events)).toEqual([61_000, 62_000]);
+});

@@ -14,8 +14,12 @@ export function* insertTicks<Event extends TrackerEvent>(
 ): Generator<Event | TickEvent, void> {
   let nextTickAt = Infinity;
   let receivedAt = -Infinity;
+  let hasPressure = false;
   for (const event of events) {
-    receivedAt = event.receivedAt ?? event.t;
+    hasPressure ||= event.type === 'pressure';
+    // A clock step would also show in the pressure, so an earlier fix is only a late delivery.
+    const mayBeLate = hasPressure && event.type === 'location';
+    receivedAt = event.receivedAt ?? (mayBeLate ? Math.max(receivedAt, event.t) : event.t);
     nextTickAt = Math.min(nextTickAt, receivedAt + TICK_INTERVAL_MS);
     if (receivedAt - nextTickAt > MAX_FILLED_GAP_MS) nextTickAt = receivedAt;
     for (; nextTickAt < receivedAt; nextTickAt += TICK_INTERVAL_MS) {
