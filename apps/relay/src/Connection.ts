@@ -24,7 +24,6 @@ const MAX_PRESENCE_AGE_MS = 1.5 * PUBLISH_INTERVAL_MS;
 /** The relay's side of the team protocol for one WebSocket. */
 export class Connection {
   private membership: Membership | null = null;
-  private isClosedByRelay = false;
   private readonly frameTokens = new TokenBucket(FRAME_RATE);
 
   constructor(
@@ -49,7 +48,7 @@ export class Connection {
   }
 
   handleMessage(data: Buffer, isBinary: boolean, now: number): void {
-    if (this.isClosedByRelay) return;
+    if (!this.admitFrame(now)) return;
     if (!this.bus.isAvailable) return this.closeWithError('unavailable');
 
     const text = data.toString();
@@ -93,7 +92,6 @@ export class Connection {
   }
 
   close(reason: keyof typeof CLOSE_CODES): void {
-    this.isClosedByRelay = true;
     this.leaveRoom();
     this.webSocket.close(CLOSE_CODES[reason]);
   }
@@ -105,8 +103,9 @@ export class Connection {
   private joinRoom(channel: string, identity: MemberIdentity, now: number): void {
     // Existing rooms are refused too, so that the answer does not reveal which codes are in use.
     if (!this.quota.newRooms.hasToken(now)) return this.closeWithError('too_many_joins');
-    if (!this.rooms.hasCapacity(channel, identity.memberId))
+    if (!this.rooms.hasCapacity(channel, identity.memberId)) {
       return this.closeWithError('room_full');
+    }
 
     const others = this.rooms.getMemberships(channel);
     if (others.length === 0) this.quota.newRooms.takeToken(now);

@@ -8,8 +8,6 @@ export interface RelayConfiguration {
   trustedProxyCount: number;
   maxConnections: number;
   maxConnectionsPerAddress: number;
-  /** The longest time for which a received frame waits to be processed with others. */
-  batchIntervalMs: number;
 }
 
 const EnvironmentSchema = v.object({
@@ -25,7 +23,6 @@ const EnvironmentSchema = v.object({
   TRUSTED_PROXY_COUNT: v.optional(createIntegerSchema(0, 10), '0'),
   MAX_CONNECTIONS: v.optional(createIntegerSchema(1, 1_000_000), '10000'),
   MAX_CONNECTIONS_PER_ADDRESS: v.optional(createIntegerSchema(1, 1_000_000), '256'),
-  BATCH_INTERVAL_MS: v.optional(createIntegerSchema(0, 1_000), '20'),
 });
 
 /** Throws an error that names the invalid variable. An empty variable counts as unset. */
@@ -49,7 +46,6 @@ export function parseConfiguration(
     trustedProxyCount: output.TRUSTED_PROXY_COUNT,
     maxConnections: output.MAX_CONNECTIONS,
     maxConnectionsPerAddress: output.MAX_CONNECTIONS_PER_ADDRESS,
-    batchIntervalMs: output.BATCH_INTERVAL_MS,
   };
 }
 

@@ -13,7 +13,6 @@ import { CLOSE_TIMEOUT_MS, JOIN_TIMEOUT_MS } from './limits';
 import type { RelayConfiguration } from './RelayConfiguration';
 import type { RoomBus } from './RoomBus';
 import { Rooms } from './Rooms';
-import { TaskBatcher } from './TaskBatcher';
 
 /** One timer enforces every timeout, which takes less memory than a timer per connection. */
 const TIMEOUT_CHECK_INTERVAL_MS = 1_000;
@@ -38,7 +37,6 @@ export class RelayServer {
   private readonly connections = new Set<Connection>();
   private readonly quotas = new AddressQuotas();
   private readonly rooms: Rooms;
-  private readonly batcher: TaskBatcher;
   private timeoutCheckTimer?: ReturnType<typeof setInterval>;
 
   constructor(
@@ -46,7 +44,6 @@ export class RelayServer {
     private readonly bus: RoomBus,
   ) {
     this.rooms = new Rooms(bus);
-    this.batcher = new TaskBatcher(configuration.batchIntervalMs);
     this.httpServer.on('request', this.handleRequest.bind(this));
     this.httpServer.on('upgrade', this.handleUpgrade.bind(this));
   }
@@ -64,7 +61,6 @@ export class RelayServer {
   /** Closes every connection, within `CLOSE_TIMEOUT_MS`, so that clients reconnect at once. */
   async close(): Promise<void> {
     clearInterval(this.timeoutCheckTimer);
-    this.batcher.runTasks();
     this.httpServer.close();
     this.httpServer.closeAllConnections();
     for (const connection of this.connections) connection.close('goingAway');
@@ -91,23 +87,20 @@ export class RelayServer {
   }
 
   private addConnection(webSocket: WebSocket, socket: Duplex, quota: AddressQuota): void {
-    const { rooms, bus, batcher } = this;
+    const { rooms, bus } = this;
     const connection = new Connection(webSocket, socket, quota, rooms, bus, performance.now());
     const countControlFrame = (): boolean => connection.admitFrame(performance.now());
     this.connections.add(connection);
     webSocket
-      .on('message', (data: Buffer, isBinary) => {
-        const now = performance.now();
-        if (!connection.admitFrame(now)) return;
-        batcher.addTask(() => connection.handleMessage(data, isBinary, now));
-      })
+      .on('message', (data: Buffer, isBinary) =>
+        connection.handleMessage(data, isBinary, performance.now()),
+      )
       .on('ping', countControlFrame)
       .on('pong', countControlFrame)
       .on('error', ignoreSocketError)
       .on('close', () => {
         this.connections.delete(connection);
-        // The connection's last frames, such as a leave, can still be in the batch.
-        batcher.addTask(() => connection.handleClose());
+        connection.handleClose();
       });
   }
 

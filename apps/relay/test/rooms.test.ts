@@ -3,7 +3,7 @@ import { joinTwoClients, POSITION, TestClient } from './TestClient';
 
 let url: string;
 beforeEach(async () => {
-  ({ url } = await startTestRelay({ BATCH_INTERVAL_MS: '2' }));
+  ({ url } = await startTestRelay());
 });
 
 it('sends a newcomer and a member the presence of each other', async () => {

@@ -5,8 +5,7 @@ import { registerCleanup } from './registerCleanup';
 
 /** Starts the real relay in this process on a loopback port. It stops when the test ends. */
 export async function startTestRelay(environment = {}, bus = createInProcessRoomBus()) {
-  // A batch would never run under fake timers, so a test that needs batching enables it.
-  const configuration = parseConfiguration({ PORT: '0', BATCH_INTERVAL_MS: '0', ...environment });
+  const configuration = parseConfiguration({ PORT: '0', ...environment });
   const server = new RelayServer(configuration, bus);
   const port = await server.listen();
   const stop = () => server.close();
