@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
-import { RADIUS, SPACING, type ColorName } from './theme';
+import { FIXED_BAR_MAX_FONT_SCALE, RADIUS, SPACING, type ColorName } from './theme';
 import { useTheme } from './ThemeContext';
 import { Touchable } from './Touchable';
 
@@ -40,7 +40,13 @@ export function Button({
       style={[styles.button, { backgroundColor: colors[fill], borderColor: colors[outline] }]}
     >
       {icon && <Icon name={icon} size={20} color={content} />}
-      <Text variant="headline" color={content} isCentered style={styles.label}>
+      <Text
+        variant="headline"
+        color={content}
+        isCentered
+        maxFontSizeMultiplier={FIXED_BAR_MAX_FONT_SCALE}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>
@@ -53,6 +59,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.sm,
+    // Gives buttons with short labels equal shares of a `ButtonRow`.
+    minWidth: 128,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.pill,

@@ -14,5 +14,5 @@ export function ButtonRow({ children }: PropsWithChildren): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  cell: { flexGrow: 1, minWidth: '40%', maxWidth: '100%' },
+  cell: { flexGrow: 1, maxWidth: '100%' },
 });

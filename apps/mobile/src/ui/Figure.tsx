@@ -3,12 +3,17 @@ import type { ReactElement } from 'react';
 import { Text } from './Text';
 import { TEXT_STYLES, type ColorName } from './theme';
 
-const UNIT_FONT_SIZES = { hero: TEXT_STYLES.figure.fontSize, figure: TEXT_STYLES.callout.fontSize };
+const UNIT_FONT_SIZES = {
+  hero: TEXT_STYLES.figure.fontSize,
+  compactHero: TEXT_STYLES.figure.fontSize,
+  figure: TEXT_STYLES.callout.fontSize,
+  headline: TEXT_STYLES.caption.fontSize,
+};
 
 interface FigureProps {
   /** A formatted value, such as `1,250 m` or `2 h 05 min`. */
   value: string;
-  variant?: 'hero' | 'figure';
+  variant?: keyof typeof UNIT_FONT_SIZES;
   color?: ColorName;
 }
 

@@ -1,12 +1,13 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './IconButton';
 import { navigateBack } from './navigateBack';
 import { Text } from './Text';
-import { SPACING } from './theme';
+import { FIXED_BAR_MAX_FONT_SCALE, SPACING } from './theme';
 import { useTheme } from './ThemeContext';
+import { useLayoutSize } from './useLayoutSize';
 
 interface ScreenProps {
   title: string;
@@ -34,6 +35,11 @@ export function Screen({
   const insets = useSafeAreaInsets();
   // The tab bar covers the bottom inset.
   const safeArea = { paddingTop: insets.top, paddingBottom: isTab ? 0 : insets.bottom };
+  const viewport = useLayoutSize();
+  const [contentHeight, setContentHeight] = useState(0);
+  // A separator above the footer shows that the content continues behind it.
+  const isOverflowing = viewport.size !== null && contentHeight > viewport.size.height + SPACING.lg;
+  const separatorStyle = { borderColor: isOverflowing ? colors.border : colors.background };
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -46,20 +52,26 @@ export function Screen({
             role="heading"
             variant={isTab ? 'title' : 'headline'}
             numberOfLines={2}
-            style={isTab ? styles.tabTitle : styles.fill}
+            maxFontSizeMultiplier={FIXED_BAR_MAX_FONT_SCALE}
+            style={isTab ? styles.tabTitle : styles.stackTitle}
           >
             {title}
           </Text>
           <View style={styles.actions}>{headerActions}</View>
         </View>
         {isScrollable ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+            onLayout={viewport.onLayout}
+            onContentSizeChange={(_, height) => setContentHeight(height)}
+          >
             {children}
           </ScrollView>
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {footer && <View style={[styles.footer, separatorStyle]}>{footer}</View>}
       </View>
     </KeyboardAvoidingView>
   );
@@ -74,6 +86,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.xs,
   },
   tabHeader: { paddingLeft: SPACING.lg, flexWrap: 'wrap', alignContent: 'center' },
+  stackTitle: { flex: 1, minWidth: 0 },
   tabTitle: { flexGrow: 1 },
   actions: { flexDirection: 'row', alignItems: 'center' },
   content: { flexGrow: 1, gap: SPACING.lg, padding: SPACING.lg, paddingTop: SPACING.sm },
@@ -82,5 +95,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingTop: SPACING.sm,
     paddingBottom: SPACING.md,
+    borderTopWidth: StyleSheet.hairlineWidth,
   },
 });

@@ -7,17 +7,23 @@ import { Text } from './Text';
 interface StatFigureProps {
   label: string;
   value: string;
+  isCompact?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 /** A labelled figure. Its accessible name is `label: value`. */
-export function StatFigure({ label, value, style }: StatFigureProps): ReactElement {
+export function StatFigure({
+  label,
+  value,
+  isCompact = false,
+  style,
+}: StatFigureProps): ReactElement {
   return (
     <View accessible aria-label={`${label}: ${value}`} style={style}>
       <Text variant="caption" color="secondaryText">
         {label}
       </Text>
-      <Figure value={value} />
+      <Figure variant={isCompact ? 'headline' : 'figure'} value={value} />
     </View>
   );
 }

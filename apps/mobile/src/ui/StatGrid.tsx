@@ -29,5 +29,10 @@ export function StatGrid({ stats }: { stats: readonly Stat[] }): ReactElement {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
-  cell: { width: '48%', paddingVertical: SPACING.sm, borderTopWidth: StyleSheet.hairlineWidth },
+  cell: {
+    width: '48%',
+    justifyContent: 'space-between',
+    paddingVertical: SPACING.sm,
+    borderTopWidth: StyleSheet.hairlineWidth,
+  },
 });

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
-import { RADIUS, SPACING, type ColorName } from './theme';
+import { FIXED_BAR_MAX_FONT_SCALE, RADIUS, SPACING, type ColorName } from './theme';
 import { useTheme } from './ThemeContext';
 
 interface StatusChipProps {
@@ -21,7 +21,12 @@ export function StatusChip({
   return (
     <View style={[styles.chip, { backgroundColor: useTheme().colors.surface }]}>
       <Icon name={icon ?? 'ellipse'} size={icon ? 16 : 10} color={color} />
-      <Text variant="callout" color={color} style={styles.label}>
+      <Text
+        variant="callout"
+        color={color}
+        maxFontSizeMultiplier={FIXED_BAR_MAX_FONT_SCALE}
+        style={styles.label}
+      >
         {label}
       </Text>
     </View>

@@ -7,6 +7,7 @@ import { useTheme } from './ThemeContext';
 /** Text that is already large scales less, as in the platforms' own type scales. */
 const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   hero: 1.1,
+  compactHero: 1.3,
   title: 1.4,
   figure: 1.5,
 };

@@ -60,6 +60,13 @@ export class UnitFormatter {
     return `${this.formatNumber(count)} ${noun}${count === 1 ? '' : 's'}`;
   }
 
+  /** `{ route: 1, waypoint: 0 }` gives `['1 route']`. */
+  formatNonZeroCounts(countsByNoun: Record<string, number>): string[] {
+    return Object.entries(countsByNoun)
+      .filter(([, count]) => count > 0)
+      .map(([noun, count]) => this.formatCount(count, noun));
+  }
+
   /** For altitudes, climbs and accuracies: `1,250 m`. */
   formatAltitude(lengthM: number | null, fractionDigits: number = 0): string {
     if (lengthM === null) return NO_VALUE;

@@ -84,8 +84,12 @@ export const RADIUS = { surface: 14, pill: 999 } as const;
 
 export const MIN_TARGET_SIZE = 48;
 
+/** Text in headers and footers, which do not scroll, scales less so that the content keeps its room. */
+export const FIXED_BAR_MAX_FONT_SCALE = 1.4;
+
 export const TEXT_STYLES = {
   hero: { fontSize: 76, fontWeight: '300', letterSpacing: -2 },
+  compactHero: { fontSize: 56, fontWeight: '300', letterSpacing: -1.5 },
   title: { fontSize: 28, fontWeight: '700' },
   figure: { fontSize: 26, fontWeight: '500' },
   headline: { fontSize: 17, fontWeight: '600' },

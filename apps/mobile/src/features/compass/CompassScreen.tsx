@@ -2,7 +2,6 @@ import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Heading } from '../../platform/heading/HeadingSource';
 import { useServices } from '../../ServicesContext';
 import { Banner } from '../../ui/Banner';
 import { Screen } from '../../ui/Screen';
@@ -15,19 +14,12 @@ import { useDisplayedFix } from '../safety/position/useDisplayedFix';
 import { CalibrateButton } from './CalibrateButton';
 import { CompassDial } from './CompassDial';
 import { computeTargetBearingDeg } from './computeTargetBearingDeg';
+import { getSensorStatus } from './getSensorStatus';
 import { PositionButton } from './PositionButton';
 import { TargetSummary } from './TargetSummary';
 import { useThrottledHeading } from './useThrottledHeading';
 
-const MAX_CALIBRATED_ERROR_DEG = 30;
 const STATUS_UPDATE_INTERVAL_MS = 500;
-
-type SensorStatus = 'ready' | 'uncalibrated' | 'unavailable';
-
-function getSensorStatus(heading: Heading | null): SensorStatus {
-  if (!heading) return 'unavailable';
-  return (heading.accuracyDeg ?? Infinity) > MAX_CALIBRATED_ERROR_DEG ? 'uncalibrated' : 'ready';
-}
 
 export const CompassScreen = observer(function CompassScreen(): ReactElement {
   const { compass, navigation, settings } = useServices();

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '../../ui/Icon';
-import { Text } from '../../ui/Text';
+import { IconCaption } from '../../ui/IconCaption';
 import { SPACING } from '../../ui/theme';
 import type { SummaryStat } from './listSummaryStats';
 
@@ -11,12 +10,7 @@ export function StatLine({ stats }: { stats: readonly SummaryStat[] }): ReactEle
   return (
     <View style={styles.line}>
       {stats.map(({ label, icon, value }) => (
-        <View key={label} style={styles.stat}>
-          <Icon name={icon} size={13} color="secondaryText" />
-          <Text variant="caption" color="secondaryText">
-            {value}
-          </Text>
-        </View>
+        <IconCaption key={label} icon={icon} text={value} />
       ))}
     </View>
   );
@@ -24,5 +18,4 @@ export function StatLine({ stats }: { stats: readonly SummaryStat[] }): ReactEle
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md },
-  stat: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
 });

@@ -45,9 +45,7 @@ export function TopoAttribution(): ReactElement {
               <ListRow
                 key={url}
                 {...texts}
-                onPress={() =>
-                  runAction(() => Linking.openURL(url), 'The link could not be opened.')
-                }
+                onPress={() => runAction(() => Linking.openURL(url), 'Could not open the link.')}
               />
             ))}
           </Section>

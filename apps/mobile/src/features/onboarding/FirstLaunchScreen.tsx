@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { Image, ScrollView, StyleSheet, View, type ImageSourcePropType } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { Image, StyleSheet, View, type ImageSourcePropType } from 'react-native';
 
 import { useServices } from '../../ServicesContext';
 import { Button } from '../../ui/Button';
 import { Icon, type IconName } from '../../ui/Icon';
+import { StandaloneScreen } from '../../ui/StandaloneScreen';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
 import { useTheme } from '../../ui/ThemeContext';
@@ -55,54 +55,46 @@ export function FirstLaunchScreen(): ReactElement {
     }
   }
 
+  const footer = (
+    <>
+      <Button
+        label="Grant"
+        variant="primary"
+        isDisabled={isRequesting}
+        onPress={() => runAction(requestPermissions, 'Could not ask for access.')}
+      />
+      <Button label="Not now" onPress={closeScreen} />
+    </>
+  );
   return (
-    <SafeAreaView style={[styles.screen, { backgroundColor: colors.background }]}>
-      <ScrollView contentContainerStyle={styles.content}>
-        <View style={styles.introduction}>
-          <Image aria-hidden source={LOGO} tintColor={colors.accent} style={styles.logo} />
-          <Text role="heading" variant="title" isCentered>
-            Just start walking
-          </Text>
-          <Text color="secondaryText" isCentered>
-            Your hikes record themselves and are stored on this phone only. No account, no ads.
-          </Text>
-        </View>
-        {EXPLANATIONS.map(({ icon, title, text }) => (
-          <View key={title} accessible style={styles.explanation}>
-            <Icon name={icon} size={26} color="accent" />
-            <View style={styles.explanationTexts}>
-              <Text variant="headline">{title}</Text>
-              <Text variant="callout" color="secondaryText">
-                {text}
-              </Text>
-            </View>
-          </View>
-        ))}
-      </ScrollView>
-      <View style={styles.actions}>
-        <Button
-          label="Grant"
-          variant="primary"
-          isDisabled={isRequesting}
-          onPress={() => runAction(requestPermissions, 'Could not ask for access.')}
-        />
-        <Button label="Not now" onPress={closeScreen} />
+    <StandaloneScreen footer={footer}>
+      <View style={styles.introduction}>
+        <Image aria-hidden source={LOGO} tintColor={colors.accent} style={styles.logo} />
+        <Text role="heading" variant="title" isCentered>
+          Just start walking
+        </Text>
+        <Text color="secondaryText" isCentered>
+          Your hikes record themselves and are stored on this phone only. No account, no ads.
+        </Text>
       </View>
-    </SafeAreaView>
+      {EXPLANATIONS.map(({ icon, title, text }) => (
+        <View key={title} accessible style={styles.explanation}>
+          <Icon name={icon} size={26} color="accent" />
+          <View style={styles.explanationTexts}>
+            <Text variant="headline">{title}</Text>
+            <Text variant="callout" color="secondaryText">
+              {text}
+            </Text>
+          </View>
+        </View>
+      ))}
+    </StandaloneScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1 },
-  content: {
-    flexGrow: 1,
-    justifyContent: 'center',
-    gap: SPACING.xl,
-    paddingHorizontal: SPACING.xl,
-  },
   introduction: { alignItems: 'center', gap: SPACING.sm, marginBottom: SPACING.sm },
   logo: { width: 96, height: 96 },
   explanation: { flexDirection: 'row', gap: SPACING.lg },
   explanationTexts: { flex: 1, gap: SPACING.xs },
-  actions: { gap: SPACING.sm, padding: SPACING.lg },
 });

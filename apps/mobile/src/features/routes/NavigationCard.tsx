@@ -8,6 +8,7 @@ import { useServices } from '../../ServicesContext';
 import { describeStats } from '../../ui/describeStats';
 import { Icon, type IconName } from '../../ui/Icon';
 import type { Stat } from '../../ui/StatGrid';
+import { StatRow } from '../../ui/StatRow';
 import { Text } from '../../ui/Text';
 import { type ColorName, RADIUS, SPACING } from '../../ui/theme';
 import { useTheme } from '../../ui/ThemeContext';
@@ -79,25 +80,20 @@ function Card({ href, icon, color, name, status, stats }: CardProps): ReactEleme
         </Text>
         <Icon name="chevron-forward" size={16} color="secondaryText" />
       </View>
-      <View style={styles.stats}>
-        {stats.map(({ label, value }) => (
-          <View key={label} style={styles.stat}>
-            <Text variant="caption" color="secondaryText">
-              {label}
-            </Text>
-            <Text variant="headline">{value}</Text>
-          </View>
-        ))}
-      </View>
+      <StatRow stats={stats} />
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.sm, padding: SPACING.md, borderRadius: RADIUS.surface },
+  card: {
+    gap: SPACING.xs,
+    marginTop: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADIUS.surface,
+  },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   status: { flexShrink: 1, fontWeight: '600' },
   name: { flex: 1, textAlign: 'right' },
-  stats: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  stat: { flexGrow: 1 },
 });

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { Platform } from 'react-native';
 
 import { useServices } from '../../ServicesContext';
-import { ConfirmDialog } from '../../ui/ConfirmDialog';
+import { DeleteRow } from '../../ui/DeleteRow';
 import { ListRow } from '../../ui/ListRow';
 import { Section } from '../../ui/Section';
 import { useRunAction } from '../../ui/useRunAction';
@@ -17,7 +17,6 @@ const PRIVACY_TEXT =
 export function DataSettings(): ReactElement {
   const services = useServices();
   const runAction = useRunAction();
-  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
 
   function shareDiagnostics(): Promise<void> {
     const { buildConfiguration, diagnostics, sharing } = services.platform;
@@ -26,35 +25,24 @@ export function DataSettings(): ReactElement {
   }
 
   return (
-    <>
-      <Section title="Your data" footnote={PRIVACY_TEXT}>
-        <ListRow
-          title="Backup and restore"
-          icon="archive-outline"
-          onPress={() => router.push('/backup')}
-        />
-        <ListRow
-          title="Share diagnostics"
-          subtitle="Errors and state changes, without positions or names"
-          icon="pulse-outline"
-          onPress={() => runAction(shareDiagnostics, 'Could not share the diagnostics.')}
-        />
-        <ListRow
-          title="Delete all data"
-          icon="trash-outline"
-          color="danger"
-          onPress={() => setIsConfirmingDeletion(true)}
-        />
-      </Section>
-      {isConfirmingDeletion && (
-        <ConfirmDialog
-          title="Delete all data?"
-          message="This removes every footprint, route, waypoint, offline map and setting from this phone. It cannot be undone."
-          confirmLabel="Delete everything"
-          onConfirm={() => runAction(() => deleteAllData(services), 'Could not delete everything.')}
-          onClose={() => setIsConfirmingDeletion(false)}
-        />
-      )}
-    </>
+    <Section title="Your data" footnote={PRIVACY_TEXT}>
+      <ListRow
+        title="Backup and restore"
+        icon="archive-outline"
+        onPress={() => router.push('/backup')}
+      />
+      <ListRow
+        title="Share diagnostics"
+        subtitle="Errors and state changes, without positions or names"
+        icon="pulse-outline"
+        onPress={() => runAction(shareDiagnostics, 'Could not share the diagnostics.')}
+      />
+      <DeleteRow
+        title="Delete all data"
+        message="This removes every footprint, route, waypoint, offline map and setting from this phone. It cannot be undone."
+        confirmLabel="Delete everything"
+        onDelete={() => deleteAllData(services)}
+      />
+    </Section>
   );
 }

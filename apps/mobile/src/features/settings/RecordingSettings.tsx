@@ -1,20 +1,14 @@
-import {
-  CALIBRATION_ALTITUDE_RANGE_M,
-  FLOOR_HEIGHT_RANGE_M,
-  isInRange,
-  STATIONARY_TIMEOUT_RANGE_MIN,
-} from '@hiking/tracker';
+import { CALIBRATION_ALTITUDE_RANGE_M, FLOOR_HEIGHT_RANGE_M } from '@hiking/tracker';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactElement } from 'react';
 
 import { useServices } from '../../ServicesContext';
 import { ListRow } from '../../ui/ListRow';
-import { parseNumber } from '../../ui/parseNumber';
 import { Section } from '../../ui/Section';
 import { SIGNED_NUMBER_KEYBOARD } from '../../ui/SIGNED_NUMBER_KEYBOARD';
 import { TextInputDialog } from '../../ui/TextInputDialog';
-import { UserFacingError } from '../../ui/UserFacingError';
 import { parseLengthM } from './parseLengthM';
+import { parseStationaryTimeoutMin } from './parseStationaryTimeoutMin';
 
 type DialogName = 'calibration' | 'timeout' | 'floorHeight';
 
@@ -32,14 +26,7 @@ export const RecordingSettings = observer(function RecordingSettings(): ReactEle
   }
 
   function saveTimeout(text: string): void {
-    const stationaryTimeoutMin = parseNumber(text, formatter.locale);
-    if (
-      !isInRange(stationaryTimeoutMin, STATIONARY_TIMEOUT_RANGE_MIN) ||
-      !Number.isInteger(stationaryTimeoutMin)
-    ) {
-      const { min, max } = STATIONARY_TIMEOUT_RANGE_MIN;
-      throw new UserFacingError(`Enter a whole number from ${min} to ${max}.`);
-    }
+    const stationaryTimeoutMin = parseStationaryTimeoutMin(text, formatter.locale);
     settings.updateSettings({ stationaryTimeoutMin });
   }
 

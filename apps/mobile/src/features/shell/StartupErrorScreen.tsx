@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 
 import { DATABASE_FILE_NAME } from '../../platform/database/SqlDatabase';
 import type { PlatformServices } from '../../platform/PlatformServices';
@@ -7,8 +6,8 @@ import type { StorageFailure } from '../../storage/StorageFailure';
 import { Button } from '../../ui/Button';
 import { describeError, STORAGE_FAILURE_ADVICE } from '../../ui/describeError';
 import { EmptyState } from '../../ui/EmptyState';
+import { StandaloneScreen } from '../../ui/StandaloneScreen';
 import { Text } from '../../ui/Text';
-import { useTheme } from '../../ui/ThemeContext';
 
 interface StartupErrorScreenProps {
   failure: StorageFailure;
@@ -17,7 +16,6 @@ interface StartupErrorScreenProps {
 
 /** Replaces the app when its database cannot be opened. */
 export function StartupErrorScreen({ failure, platform }: StartupErrorScreenProps): ReactElement {
-  const { colors } = useTheme();
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
   function shareDatabase(): void {
@@ -30,9 +28,10 @@ export function StartupErrorScreen({ failure, platform }: StartupErrorScreenProp
   }
 
   return (
-    <ScrollView
-      style={{ backgroundColor: colors.background }}
-      contentContainerStyle={styles.content}
+    <StandaloneScreen
+      footer={
+        <Button label="Save a copy of the file" icon="share-outline" onPress={shareDatabase} />
+      }
     >
       <EmptyState
         icon="warning-outline"
@@ -44,15 +43,12 @@ export function StartupErrorScreen({ failure, platform }: StartupErrorScreenProp
             Save a copy of the file first. Then reinstall the app and restore your latest backup.
           </Text>
         )}
-        <Button label="Save a copy of the file" icon="share-outline" onPress={shareDatabase} />
         {errorMessage !== null && (
           <Text role="alert" variant="callout" color="danger" isCentered>
             {errorMessage}
           </Text>
         )}
       </EmptyState>
-    </ScrollView>
+    </StandaloneScreen>
   );
 }
-
-const styles = StyleSheet.create({ content: { flexGrow: 1 } });

@@ -24,7 +24,7 @@ export function TabLayout(): ReactElement {
         headerShown: false,
         tabBarActiveTintColor: colors.accent,
         tabBarInactiveTintColor: colors.secondaryText,
-        tabBarLabelStyle: { fontSize: 11 },
+        tabBarLabelStyle: { fontFamily: 'System', fontSize: 11, fontWeight: '500' },
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
       }}
     >

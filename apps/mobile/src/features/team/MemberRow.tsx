@@ -1,5 +1,3 @@
-import type { SharedPosition } from '@hiking/team-protocol';
-import { computeBearingDeg, computeDistanceM } from '@hiking/tracker';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -11,9 +9,10 @@ import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
-import { NO_VALUE, type UnitFormatter } from '../../ui/UnitFormatter';
+import { NO_VALUE } from '../../ui/UnitFormatter';
 import { useObservedWhileVisible } from '../../ui/useObservedWhileVisible';
 import { describeMemberAge } from './describeMemberAge';
+import { describeOffset } from './describeOffset';
 import { LastPositionRow } from './LastPositionRow';
 import { showMemberOnCompass } from './showMemberOnCompass';
 import type { TeamMember } from './TeamMember';
@@ -21,20 +20,11 @@ import type { TeamSession } from './TeamSession';
 
 const ARROW_SIZE = 40;
 
-/** A smaller difference is within the error of the two altitudes. */
-const SAME_HEIGHT_TOLERANCE_M = 3;
-
 interface MemberRowProps {
   session: TeamSession;
   member: TeamMember;
   /** The direction that is up on the screen. */
   headingDeg: number;
-}
-
-interface Offset {
-  bearingDeg: number;
-  distance: string;
-  height: string | null;
 }
 
 export const MemberRow = observer(function MemberRow({
@@ -103,26 +93,6 @@ export const MemberRow = observer(function MemberRow({
     </>
   );
 });
-
-function describeOffset(
-  from: SharedPosition,
-  to: SharedPosition,
-  formatter: UnitFormatter,
-): Offset {
-  return {
-    bearingDeg: computeBearingDeg(from, to),
-    distance: formatter.formatDistance(computeDistanceM(from, to)),
-    height:
-      from.altM === null || to.altM === null
-        ? null
-        : describeHeight(to.altM - from.altM, formatter),
-  };
-}
-
-function describeHeight(heightM: number, formatter: UnitFormatter): string {
-  if (Math.abs(heightM) < SAME_HEIGHT_TOLERANCE_M) return 'same height';
-  return `${formatter.formatAltitude(Math.abs(heightM))} ${heightM > 0 ? 'above' : 'below'}`;
-}
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, padding: SPACING.md },

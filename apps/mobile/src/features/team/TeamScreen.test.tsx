@@ -182,10 +182,15 @@ describe('in a room', () => {
     expect(screen.getByText('Sharing only while the app is open')).toBeOnTheScreen();
   });
 
-  it('shows on Now that the position is shared, until Leave', async () => {
+  it('shows on Now that the position is shared', async () => {
     await renderRoom('/');
 
-    await pressButton(/^Sharing position/);
+    expect(screen.getByText(/^Sharing position/)).toBeOnTheScreen();
+  });
+
+  it('no longer shows the sharing status on Now after Leave', async () => {
+    await renderRoom('/team');
+
     await pressButton('Leave');
     await openTab('Now');
 

@@ -9,7 +9,11 @@ import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
 import { useObservedWhileVisible } from '../../ui/useObservedWhileVisible';
 
-export const AltitudeFigure = observer(function AltitudeFigure(): ReactElement {
+export const AltitudeFigure = observer(function AltitudeFigure({
+  isCompact,
+}: {
+  isCompact: boolean;
+}): ReactElement {
   const { settings, time, tracking } = useServices();
   const { altM, isAltitudeApproximate } = useObservedWhileVisible(() => tracking.snapshot);
   const label = altM !== null && isAltitudeApproximate ? 'Approximate altitude' : 'Altitude';
@@ -24,7 +28,7 @@ export const AltitudeFigure = observer(function AltitudeFigure(): ReactElement {
       <Text variant="callout" color="secondaryText">
         {label}
       </Text>
-      <Figure variant="hero" value={value} />
+      <Figure variant={isCompact ? 'compactHero' : 'hero'} value={value} />
     </Touchable>
   );
 });

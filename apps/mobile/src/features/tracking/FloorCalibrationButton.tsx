@@ -1,13 +1,11 @@
-import { FLOOR_HEIGHT_RANGE_M, isInRange } from '@hiking/tracker';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactElement } from 'react';
 
 import { useServices } from '../../ServicesContext';
 import { Button } from '../../ui/Button';
-import { parseNumber } from '../../ui/parseNumber';
 import { SIGNED_NUMBER_KEYBOARD } from '../../ui/SIGNED_NUMBER_KEYBOARD';
 import { TextInputDialog } from '../../ui/TextInputDialog';
-import { UserFacingError } from '../../ui/UserFacingError';
+import { parseFloor } from './parseFloor';
 
 export const FloorCalibrationButton = observer(function FloorCalibrationButton(): ReactElement {
   const { settings, toasts, tracking } = useServices();
@@ -15,17 +13,7 @@ export const FloorCalibrationButton = observer(function FloorCalibrationButton()
 
   function saveFloor(text: string): void {
     const { formatter } = settings;
-    const floor = parseNumber(text, formatter.locale);
-    const climbM = tracking.snapshot.indoorClimbM ?? 0;
-    if (!Number.isInteger(floor) || floor === 0) {
-      throw new UserFacingError('Enter a whole number other than 0, such as 3 or -1.');
-    }
-    if (!isInRange(climbM / floor, FLOOR_HEIGHT_RANGE_M)) {
-      throw new UserFacingError(
-        `That floor does not fit your climb of ${formatter.formatAltitude(climbM)}.`,
-      );
-    }
-    tracking.calibrateFloor(floor);
+    tracking.calibrateFloor(parseFloor(text, tracking.snapshot.indoorClimbM ?? 0, formatter));
     toasts.showToast(
       `Floor height is now ${formatter.formatAltitude(settings.values.floorHeightM, 1)}.`,
     );

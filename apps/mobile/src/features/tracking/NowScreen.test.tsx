@@ -113,3 +113,12 @@ it('rejects a floor that does not fit the climb', async () => {
     'That floor does not fit your climb of 12 m.',
   );
 });
+
+it('turns the storm alert on', async () => {
+  await renderNow();
+
+  await pressButton('Storm alert is off');
+  await pressButton('Turn on');
+
+  expect(screen.getByText('Pressure trend: too little data')).toBeVisible();
+});

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import type { CoreServices } from '../../CoreServices';
 import { useServices } from '../../ServicesContext';
 import { formatAge, formatClockTime } from '../../ui/formatTime';
-import { Text } from '../../ui/Text';
+import { IconCaption } from '../../ui/IconCaption';
 import { useObservedWhileVisible } from '../../ui/useObservedWhileVisible';
 import { STALE_FIX_AGE_MS } from '../safety/position/useDisplayedFix';
 
@@ -22,9 +22,6 @@ export const TrackDetails = observer(function TrackDetails(): ReactElement {
   const services = useServices();
   const pointCount = useObservedWhileVisible(() => services.tracking.todayTotals?.pointCount ?? 0);
   const lastFixText = useObservedWhileVisible(() => describeLastFix(services));
-  return (
-    <Text variant="caption" color="secondaryText">
-      {services.settings.formatter.formatCount(pointCount, 'point')} · {lastFixText}
-    </Text>
-  );
+  const pointCountText = services.settings.formatter.formatCount(pointCount, 'point');
+  return <IconCaption icon="footsteps-outline" text={`${pointCountText} · ${lastFixText}`} />;
 });

@@ -1,3 +1,4 @@
+import type { TrackingState } from '@hiking/tracker';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 
@@ -8,63 +9,54 @@ import { Text } from '../../ui/Text';
 import { useObservedWhileVisible } from '../../ui/useObservedWhileVisible';
 import { FloorCalibrationButton } from './FloorCalibrationButton';
 
-function Hint({ text }: { text: string }): ReactElement {
-  return (
-    <Text variant="caption" color="secondaryText" isCentered>
-      {text}
-    </Text>
-  );
+function getHint(trackingState: TrackingState, isInVehicle: boolean): string | null {
+  if (trackingState === 'paused') return 'Nothing is recorded until you resume.';
+  if (trackingState !== 'resting') return null;
+  return isInVehicle
+    ? 'Rides in a vehicle are not recorded.'
+    : 'Recording starts by itself when you move.';
 }
 
-export const TrackingControls = observer(function TrackingControls(): ReactElement | null {
+/** The compact layout leaves out the hint above the buttons. */
+export const TrackingControls = observer(function TrackingControls({
+  isCompact,
+}: {
+  isCompact: boolean;
+}): ReactElement | null {
   const { access, tracking } = useServices();
   const { trackingState, floor, isInVehicle } = useObservedWhileVisible(() => tracking.snapshot);
   if (access.problem?.preventsRecording) return null;
 
-  const pauseButton = (
-    <Button label="Pause" icon="pause" onPress={() => tracking.sendControl('pause')} />
-  );
-  switch (trackingState) {
-    case 'paused':
-      return (
-        <>
-          <Hint text="Nothing is recorded until you resume." />
+  const hint = isCompact ? null : getHint(trackingState, isInVehicle);
+  const isRecording = trackingState === 'logging' || trackingState === 'indoor';
+  return (
+    <>
+      {hint !== null && (
+        <Text variant="caption" color="secondaryText" isCentered>
+          {hint}
+        </Text>
+      )}
+      <ButtonRow>
+        {trackingState === 'paused' ? (
           <Button
             label="Resume"
             icon="play"
             variant="primary"
             onPress={() => tracking.sendControl('resume')}
           />
-        </>
-      );
-    case 'resting':
-      return (
-        <>
-          <Hint
-            text={
-              isInVehicle
-                ? 'Rides in a vehicle are not recorded.'
-                : 'Recording starts by itself when you move.'
-            }
+        ) : (
+          <Button label="Pause" icon="pause" onPress={() => tracking.sendControl('pause')} />
+        )}
+        {trackingState === 'resting' && (
+          <Button
+            label="Start now"
+            icon="play"
+            variant="primary"
+            onPress={() => tracking.sendControl('start')}
           />
-          <ButtonRow>
-            {pauseButton}
-            <Button
-              label="Start now"
-              icon="play"
-              variant="primary"
-              onPress={() => tracking.sendControl('start')}
-            />
-          </ButtonRow>
-        </>
-      );
-    case 'logging':
-    case 'indoor':
-      return (
-        <ButtonRow>
-          {pauseButton}
-          {floor !== null && <FloorCalibrationButton />}
-        </ButtonRow>
-      );
-  }
+        )}
+        {isRecording && floor !== null && <FloorCalibrationButton />}
+      </ButtonRow>
+    </>
+  );
 });

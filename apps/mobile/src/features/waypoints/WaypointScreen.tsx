@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useServices } from '../../ServicesContext';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
+import { RenameButton } from '../../ui/RenameButton';
 import { Screen } from '../../ui/Screen';
 import { useRunAction } from '../../ui/useRunAction';
 import { useLivePosition } from '../tracking/useLivePosition';
@@ -21,7 +22,7 @@ export const WaypointScreen = observer(function WaypointScreen(): ReactElement {
   if (!waypoint) {
     return (
       <Screen title="Waypoint">
-        <EmptyState icon="location-outline" title="This waypoint was deleted." />
+        <EmptyState icon="location-outline" title="This waypoint was deleted" />
       </Screen>
     );
   }
@@ -49,7 +50,17 @@ export const WaypointScreen = observer(function WaypointScreen(): ReactElement {
     );
 
   return (
-    <Screen title={waypoint.name} footer={footer}>
+    <Screen
+      title={waypoint.name}
+      headerActions={
+        <RenameButton
+          title="Rename waypoint"
+          initialName={waypoint.name}
+          onSave={(name) => waypoints.renameWaypoint(id, name)}
+        />
+      }
+      footer={footer}
+    >
       <WaypointOverview waypoint={waypoint} />
       <WaypointActions waypoint={waypoint} />
     </Screen>

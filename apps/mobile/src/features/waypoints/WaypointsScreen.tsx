@@ -9,7 +9,7 @@ import type { Waypoint } from '../../storage/WaypointRepository';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { IconButton } from '../../ui/IconButton';
-import { ListRow } from '../../ui/ListRow';
+import { ListCard } from '../../ui/ListCard';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { useObservedWhileVisible } from '../../ui/useObservedWhileVisible';
@@ -71,7 +71,7 @@ const WaypointRow = observer(function WaypointRow({
   const details = [...stats.map(({ value }) => value), waypoint.sourceName].filter(Boolean);
   const isTarget = waypoint.id === services.waypoints.targetId;
   return (
-    <ListRow
+    <ListCard
       icon={isTarget ? 'navigate' : 'location-outline'}
       color={isTarget ? 'info' : undefined}
       title={waypoint.name}

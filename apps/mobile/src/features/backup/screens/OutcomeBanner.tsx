@@ -16,9 +16,7 @@ export const OutcomeBanner = observer(function OutcomeBanner(): ReactElement | n
 
   const { footprintCount, routeCount, waypointCount } = restore.state.result;
   const countsByNoun = { footprint: footprintCount, route: routeCount, waypoint: waypointCount };
-  const counts = Object.entries(countsByNoun)
-    .filter(([, count]) => count > 0)
-    .map(([noun, count]) => settings.formatter.formatCount(count, noun));
+  const counts = settings.formatter.formatNonZeroCounts(countsByNoun);
   return (
     <Banner
       icon="checkmark-circle"

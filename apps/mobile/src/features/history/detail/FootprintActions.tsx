@@ -8,7 +8,7 @@ import { Section } from '../../../ui/Section';
 import { DeleteFootprintDialog } from '../DeleteFootprintDialog';
 
 export function FootprintActions({ footprint }: { footprint: Footprint }): ReactElement {
-  const [isDeleteDialogOpen, setDeleteDialogOpen] = useState(false);
+  const [isDeleteDialogOpen, setIsDeleteDialogOpen] = useState(false);
   return (
     <>
       <Section>
@@ -21,14 +21,14 @@ export function FootprintActions({ footprint }: { footprint: Footprint }): React
           title="Delete"
           icon="trash-outline"
           color="danger"
-          onPress={() => setDeleteDialogOpen(true)}
+          onPress={() => setIsDeleteDialogOpen(true)}
         />
       </Section>
       {isDeleteDialogOpen && (
         <DeleteFootprintDialog
           footprint={footprint}
           onDeleted={navigateBack}
-          onClose={() => setDeleteDialogOpen(false)}
+          onClose={() => setIsDeleteDialogOpen(false)}
         />
       )}
     </>

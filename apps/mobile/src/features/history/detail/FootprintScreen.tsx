@@ -7,6 +7,7 @@ import { useServices } from '../../../ServicesContext';
 import { Button } from '../../../ui/Button';
 import { ButtonRow } from '../../../ui/ButtonRow';
 import { formatDate } from '../../../ui/formatTime';
+import { RenameButton } from '../../../ui/RenameButton';
 import { Screen } from '../../../ui/Screen';
 import { StatGrid } from '../../../ui/StatGrid';
 import { Text } from '../../../ui/Text';
@@ -15,13 +16,12 @@ import { formatTimeRange } from '../formatTimeRange';
 import { FootprintActions } from './FootprintActions';
 import { listDetailStats } from './listDetailStats';
 import { MissingFootprintScreen } from './MissingFootprintScreen';
-import { RenameButton } from './RenameButton';
 import { TrackOverview } from './TrackOverview';
 import { useFootprintTrack } from './useFootprintTrack';
 import { WalkList } from './WalkList';
 
 export const FootprintScreen = observer(function FootprintScreen(): ReactElement {
-  const { settings } = useServices();
+  const { footprints, settings } = useServices();
   const { id } = useLocalSearchParams<{ id: string }>();
   const exportFootprints = useExportFootprints();
   const track = useFootprintTrack(id);
@@ -35,7 +35,14 @@ export const FootprintScreen = observer(function FootprintScreen(): ReactElement
   return (
     <Screen
       title={footprint.name ?? date}
-      headerActions={<RenameButton footprint={footprint} />}
+      headerActions={
+        <RenameButton
+          isOptional
+          title="Rename footprint"
+          initialName={footprint.name ?? ''}
+          onSave={(name) => footprints.renameFootprint(id, name)}
+        />
+      }
       footer={
         <ButtonRow>
           <Button label="Export a part" onPress={() => router.push(`/export/${id}`)} />

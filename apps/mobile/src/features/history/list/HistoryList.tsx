@@ -26,7 +26,7 @@ const ListHeader = observer(function ListHeader(): ReactElement | null {
   const ascent = formatter.formatAltitude(LONG_WALK_MINIMUM.ascentM);
   return (
     <View style={styles.header}>
-      <BackupReminder />
+      {!history.trip.isActive && <BackupReminder />}
       {settings.values.hidesShortDays && (
         <Banner
           icon="funnel"

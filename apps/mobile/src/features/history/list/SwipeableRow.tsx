@@ -32,7 +32,7 @@ export function SwipeableRow({
   const { colors } = useTheme();
   const swipeable = useRef<SwipeableMethods>(null);
   const isEnabled = actions.length > 0;
-  const [isOpen, setOpen] = useRecyclingState(false, [itemId, isEnabled]);
+  const [isOpen, setIsOpen] = useRecyclingState(false, [itemId, isEnabled]);
   useEffect(() => swipeable.current?.reset(), [itemId, isEnabled]);
 
   function runRowAction(action: RowAction): void {
@@ -67,9 +67,9 @@ export function SwipeableRow({
       overshootRight={false}
       rightThreshold={40}
       renderRightActions={renderActions}
-      onSwipeableOpenStartDrag={() => setOpen(true)}
-      onSwipeableWillOpen={() => setOpen(true)}
-      onSwipeableWillClose={() => setOpen(false)}
+      onSwipeableOpenStartDrag={() => setIsOpen(true)}
+      onSwipeableWillOpen={() => setIsOpen(true)}
+      onSwipeableWillClose={() => setIsOpen(false)}
       childrenContainerStyle={{ backgroundColor: colors.background }}
     >
       <Touchable

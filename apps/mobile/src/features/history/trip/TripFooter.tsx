@@ -12,9 +12,10 @@ import { TotalsSummary } from '../totals/TotalsSummary';
 
 /** The totals and the export of the selected days. */
 export const TripFooter = observer(function TripFooter(): ReactElement {
-  const { selectedFootprints, totals } = useServices().history.trip;
+  const { history, settings } = useServices();
+  const { selectedFootprints, totals } = history.trip;
   const { colors } = useTheme();
-  const [isDialogOpen, setDialogOpen] = useState(false);
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
   const dayCount = selectedFootprints.length;
   return (
     <View style={[styles.panel, { backgroundColor: colors.surface }]}>
@@ -24,17 +25,17 @@ export const TripFooter = observer(function TripFooter(): ReactElement {
             Select the days of a trip to add them up.
           </Text>
         ) : (
-          <TotalsSummary title={dayCount === 1 ? '1 day' : `${dayCount} days`} totals={totals} />
+          <TotalsSummary title={settings.formatter.formatCount(dayCount, 'day')} totals={totals} />
         )}
       </View>
       <Button
         label="Export"
         variant="primary"
         isDisabled={dayCount === 0}
-        onPress={() => setDialogOpen(true)}
+        onPress={() => setIsDialogOpen(true)}
       />
       {isDialogOpen && (
-        <ExportTripDialog footprints={selectedFootprints} onClose={() => setDialogOpen(false)} />
+        <ExportTripDialog footprints={selectedFootprints} onClose={() => setIsDialogOpen(false)} />
       )}
     </View>
   );
@@ -44,6 +45,7 @@ const styles = StyleSheet.create({
   panel: {
     flexDirection: 'row',
     alignItems: 'center',
+    gap: SPACING.sm,
     minHeight: 88,
     padding: SPACING.md,
     borderRadius: RADIUS.surface,

@@ -76,12 +76,11 @@ const DownloadForm = observer(function DownloadForm({
           variant="primary"
           icon="cloud-download"
           isDisabled={estimate.result !== 'allowed' || !offlineMaps.hasTileServer}
-          onPress={() => runAction(startDownload, 'The download could not be started.')}
+          onPress={() => runAction(startDownload, 'Could not start the download.')}
         />
       }
     >
       <DownloadNotice estimate={estimate} />
-      <AreaSummary bounds={bounds} sizeStat={sizeStat} />
       <TextField
         label="Name"
         value={name}
@@ -90,6 +89,7 @@ const DownloadForm = observer(function DownloadForm({
         selectTextOnFocus
         returnKeyType="done"
       />
+      <AreaSummary bounds={bounds} sizeStat={sizeStat} />
       <Text variant="caption" color="secondaryText">
         The map servers see the area that you request and your IP address, but not your tracks.
       </Text>

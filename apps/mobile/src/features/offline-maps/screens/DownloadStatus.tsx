@@ -47,7 +47,7 @@ export const DownloadStatus = observer(function DownloadStatus({
         <Button
           label="Cancel"
           onPress={() =>
-            runAction(() => offlineMaps.deleteRegion(region), 'The download could not be removed.')
+            runAction(() => offlineMaps.deleteRegion(region), 'Could not cancel the download.')
           }
         />
         {download.state === 'failed' && download.canRetry && (

@@ -1,24 +1,21 @@
 import { useLocalSearchParams } from 'expo-router';
 import { observer } from 'mobx-react-lite';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 
 import { useServices } from '../../../ServicesContext';
-import type { MapRegion } from '../../../storage/MapRegionRepository';
 import { Banner } from '../../../ui/Banner';
-import { Button } from '../../../ui/Button';
-import { ButtonRow } from '../../../ui/ButtonRow';
-import { ConfirmDialog } from '../../../ui/ConfirmDialog';
+import { DeleteRow } from '../../../ui/DeleteRow';
 import { formatDate } from '../../../ui/formatTime';
-import { NameDialog } from '../../../ui/NameDialog';
 import { navigateBack } from '../../../ui/navigateBack';
+import { RenameButton } from '../../../ui/RenameButton';
 import { Screen } from '../../../ui/Screen';
+import { Section } from '../../../ui/Section';
 import { NO_VALUE } from '../../../ui/UnitFormatter';
-import { useRunAction } from '../../../ui/useRunAction';
 import { AreaSummary } from './AreaSummary';
 import { DownloadStatus } from './DownloadStatus';
 import { formatSize } from './formatSize';
 
-/** One region: its progress while it downloads, then Rename and Delete. */
+/** One region: its progress while it downloads, and then its size and date. */
 export const RegionScreen = observer(function RegionScreen(): ReactElement | null {
   const { offlineMaps, settings } = useServices();
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -35,7 +32,14 @@ export const RegionScreen = observer(function RegionScreen(): ReactElement | nul
   return (
     <Screen
       title={region.name}
-      footer={isReady ? <RegionActions region={region} /> : <DownloadStatus region={region} />}
+      headerActions={
+        <RenameButton
+          title="Rename map"
+          initialName={region.name}
+          onSave={(name) => offlineMaps.renameRegion(id, name)}
+        />
+      }
+      footer={!isReady && <DownloadStatus region={region} />}
     >
       <AreaSummary bounds={region} sizeStat={{ label: 'Size', value: size }} />
       {isReady && (
@@ -46,40 +50,15 @@ export const RegionScreen = observer(function RegionScreen(): ReactElement | nul
           message={`This map works without signal. Downloaded on ${formatDate(region.date, formatter.locale)}.`}
         />
       )}
+      {isReady && (
+        <Section>
+          <DeleteRow
+            title="Delete map"
+            message="You will need a connection to download it again. Your other maps stay complete."
+            onDelete={() => offlineMaps.deleteRegion(region)}
+          />
+        </Section>
+      )}
     </Screen>
   );
 });
-
-function RegionActions({ region }: { region: MapRegion }): ReactElement {
-  const { offlineMaps } = useServices();
-  const runAction = useRunAction();
-  const [dialog, setDialog] = useState<'rename' | 'delete' | null>(null);
-  const closeDialog = (): void => setDialog(null);
-  return (
-    <>
-      <ButtonRow>
-        <Button label="Rename" onPress={() => setDialog('rename')} />
-        <Button label="Delete" variant="danger" onPress={() => setDialog('delete')} />
-      </ButtonRow>
-      {dialog === 'rename' && (
-        <NameDialog
-          title="Rename map"
-          initialName={region.name}
-          onSave={(name) => offlineMaps.renameRegion(region.id, name)}
-          onClose={closeDialog}
-        />
-      )}
-      {dialog === 'delete' && (
-        <ConfirmDialog
-          title="Delete this map?"
-          message="You will need a connection to download it again. Your other maps stay complete."
-          confirmLabel="Delete map"
-          onConfirm={() =>
-            runAction(() => offlineMaps.deleteRegion(region), 'The map could not be deleted.')
-          }
-          onClose={closeDialog}
-        />
-      )}
-    </>
-  );
-}

@@ -136,8 +136,8 @@ it('renames a region', async () => {
 it('deletes a region after confirmation', async () => {
   await downloadRegion();
 
-  await pressButton('Delete');
   await pressButton('Delete map');
+  await pressButton('Delete');
 
   expect(screen.getByText('No offline maps yet')).toBeVisible();
 });

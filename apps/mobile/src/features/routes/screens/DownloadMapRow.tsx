@@ -54,7 +54,7 @@ export const DownloadMapRow = observer(function DownloadMapRow({
           ? 'Too large'
           : formatSize(estimate.sizeBytes, settings.formatter)
       }
-      onPress={() => runAction(startDownload, 'The download could not be started.')}
+      onPress={() => runAction(startDownload, 'Could not start the download.')}
     />
   );
 });

@@ -35,7 +35,7 @@ export const FollowingScreen = observer(function FollowingScreen(): ReactElement
   if (!session || !guidance || routeName === null) {
     return (
       <Screen title="Route">
-        <EmptyState icon="trail-sign-outline" title="You are not following a route." />
+        <EmptyState icon="trail-sign-outline" title="You are not following a route" />
       </Screen>
     );
   }

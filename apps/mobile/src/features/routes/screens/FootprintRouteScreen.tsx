@@ -28,17 +28,17 @@ export function FootprintRouteScreen(): ReactElement {
   if (!footprint || !walk) {
     return (
       <Screen title="Footprint">
-        <EmptyState icon="footsteps-outline" title="This footprint has no track to follow." />
+        <EmptyState icon="footsteps-outline" title="This footprint has no track to follow" />
       </Screen>
     );
   }
 
   const { formatter } = settings;
   const name = footprint.name ?? formatDate(footprint.date, formatter.locale);
-  const options = walks.map(({ startedAt, totals }, index) => ({
+  const options = walks.map(({ startedAt }, index) => ({
     value: index,
-    title: formatClockTime(startedAt, footprint.utcOffsetMin, formatter.locale),
-    subtitle: formatter.formatDistance(totals.distanceM),
+    title: `Walk ${index + 1}`,
+    subtitle: formatClockTime(startedAt, footprint.utcOffsetMin, formatter.locale),
   }));
   return (
     <RoutePreview routeId={null} name={name} walks={[walk]} segments={walk.segments}>

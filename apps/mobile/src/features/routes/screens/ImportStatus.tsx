@@ -5,19 +5,21 @@ import type { ReactElement } from 'react';
 import { useServices } from '../../../ServicesContext';
 import { Banner } from '../../../ui/Banner';
 import { ProgressBar } from '../../../ui/ProgressBar';
+import type { UnitFormatter } from '../../../ui/UnitFormatter';
 import type { ImportResult } from '../import/GpxImportStore';
 
 /** For example `Imported 1 route and 3 waypoints`. */
-function describeResult({ routeIds, waypointCount }: ImportResult): string {
-  const parts = Object.entries({ route: routeIds.length, waypoint: waypointCount })
-    .filter(([, count]) => count > 0)
-    .map(([noun, count]) => `${count} ${noun}${count === 1 ? '' : 's'}`);
+function describeResult(
+  { routeIds, waypointCount }: ImportResult,
+  formatter: UnitFormatter,
+): string {
+  const parts = formatter.formatNonZeroCounts({ route: routeIds.length, waypoint: waypointCount });
   return `Imported ${parts.join(' and ')}`;
 }
 
 /** The progress of the running import, or the outcome of the last one. */
 export const ImportStatus = observer(function ImportStatus(): ReactElement | null {
-  const { gpxImport } = useServices();
+  const { gpxImport, settings } = useServices();
   const { state } = gpxImport;
   const resetImport = (): void => gpxImport.resetImport();
 
@@ -55,7 +57,7 @@ export const ImportStatus = observer(function ImportStatus(): ReactElement | nul
         <Banner
           icon="checkmark-circle"
           color="positive"
-          title={describeResult(state.result)}
+          title={describeResult(state.result, settings.formatter)}
           action={{
             label: state.result.routeIds.length > 1 ? 'OK' : 'Open',
             onPress: () => openResult(state.result),

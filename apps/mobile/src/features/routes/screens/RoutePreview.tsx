@@ -17,6 +17,7 @@ import { RouteOverview } from './RouteOverview';
 
 interface RoutePreviewProps extends Omit<RouteToFollow, 'isReversed'> {
   headerActions?: ReactNode;
+  lastRow?: ReactNode;
   /** Shown above the map. */
   children?: ReactNode;
 }
@@ -24,6 +25,7 @@ interface RoutePreviewProps extends Omit<RouteToFollow, 'isReversed'> {
 /** The screen on which the hiker inspects a route, chooses the direction and starts following. */
 export const RoutePreview = observer(function RoutePreview({
   headerActions,
+  lastRow,
   children,
   ...route
 }: RoutePreviewProps): ReactElement {
@@ -66,6 +68,7 @@ export const RoutePreview = observer(function RoutePreview({
           onChange={setIsReversed}
         />
         <DownloadMapRow name={name} vertices={vertices} />
+        {lastRow}
       </Section>
     </Screen>
   );

@@ -8,6 +8,7 @@ import { useServices } from '../../../ServicesContext';
 import type { Route } from '../../../storage/Route';
 import { Button } from '../../../ui/Button';
 import { EmptyState } from '../../../ui/EmptyState';
+import { ListCard } from '../../../ui/ListCard';
 import { ListRow } from '../../../ui/ListRow';
 import { Screen } from '../../../ui/Screen';
 import { Section } from '../../../ui/Section';
@@ -89,20 +90,15 @@ const RouteRow = observer(function RouteRow({ route }: { route: Route }): ReactE
   const { formatter } = useServices().settings;
   const ascent = route.ascentM === null ? '' : ` · ${formatter.formatAltitude(route.ascentM)} up`;
   return (
-    <View style={styles.route}>
-      <Section>
-        <ListRow
-          icon="trail-sign-outline"
-          title={route.name}
-          subtitle={formatter.formatDistance(route.distanceM) + ascent}
-          onPress={() => router.push(`/routes/${route.id}`)}
-        />
-      </Section>
-    </View>
+    <ListCard
+      icon="trail-sign-outline"
+      title={route.name}
+      subtitle={formatter.formatDistance(route.distanceM) + ascent}
+      onPress={() => router.push(`/routes/${route.id}`)}
+    />
   );
 });
 
 const styles = StyleSheet.create({
-  shortcuts: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xl },
-  route: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
+  shortcuts: { padding: SPACING.lg, paddingTop: SPACING.sm },
 });

@@ -123,3 +123,36 @@ it('shows the distance and bearing to a marked waypoint on Now', async () => {
     screen.getByLabelText('Car, Waypoint, Distance: 100 m, Bearing: 270° W'),
   ).toBeOnTheScreen();
 });
+
+it('renames a route', async () => {
+  await importText(GPX);
+  await pressButton('Open');
+
+  await pressButton('Rename');
+  await typeText('Name', 'North ridge');
+  await pressButton('Save');
+
+  expect(screen.getByRole('heading', { name: 'North ridge' })).toBeOnTheScreen();
+});
+
+it('returns to the list after deleting a route', async () => {
+  await importText(GPX);
+  await pressButton('Open');
+
+  await pressButton('Delete route');
+  await pressButton('Delete');
+
+  expect(screen.getByText('No routes yet')).toBeOnTheScreen();
+});
+
+it('deletes all waypoints of an imported file', async () => {
+  const waypoints = POINTS.slice(0, 2).map((point, index) => ({ ...point, name: `Hut ${index}` }));
+  await importText(formatGpx({ tracks: [], waypoints }));
+  await pressButton('Open');
+  await pressButton('Hut 0');
+
+  await pressButton('Delete all from this file');
+  await pressButton('Delete all');
+
+  expect(screen.getByText('No waypoints yet')).toBeOnTheScreen();
+});

@@ -7,7 +7,7 @@ import { Button } from '../../../ui/Button';
 import { ButtonRow } from '../../../ui/ButtonRow';
 import { Dialog } from '../../../ui/Dialog';
 import { Icon } from '../../../ui/Icon';
-import { Text } from '../../../ui/Text';
+import { IconCaption } from '../../../ui/IconCaption';
 import { SPACING } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
 import { useRunAction } from '../../../ui/useRunAction';
@@ -22,6 +22,7 @@ export const StormAlertLink = observer(function StormAlertLink(): ReactElement {
   const closeDialog = (): void => setIsDialogOpen(false);
   const isOffered =
     !stormAlert.isEnabled &&
+    !access.problem?.preventsRecording &&
     access.trackerCapabilities.hasBarometer &&
     tracking.trackingState === 'resting';
 
@@ -34,10 +35,7 @@ export const StormAlertLink = observer(function StormAlertLink(): ReactElement {
     <>
       {isOffered && (
         <Touchable label={LABEL} onPress={() => setIsDialogOpen(true)} style={styles.link}>
-          <Icon name="thunderstorm-outline" size={15} color="secondaryText" />
-          <Text variant="caption" color="secondaryText" style={styles.text}>
-            {LABEL}
-          </Text>
+          <IconCaption icon="thunderstorm-outline" text={LABEL} />
           <Icon name="chevron-forward" size={13} color="accent" />
         </Touchable>
       )}
@@ -67,5 +65,4 @@ const styles = StyleSheet.create({
     marginVertical: -SPACING.lg,
     paddingVertical: SPACING.lg,
   },
-  text: { flexShrink: 1 },
 });

@@ -7,6 +7,7 @@ import { SwitchRow } from '../../../ui/SwitchRow';
 import { useRunAction } from '../../../ui/useRunAction';
 
 const TITLE = 'Storm alert';
+const ICON = 'thunderstorm-outline';
 
 /** The switch in Settings. */
 export const StormAlertRow = observer(function StormAlertRow(): ReactElement {
@@ -14,11 +15,12 @@ export const StormAlertRow = observer(function StormAlertRow(): ReactElement {
   const runAction = useRunAction();
   const { hasBarometer, locationAccess } = access.trackerCapabilities;
   if (!hasBarometer && !stormAlert.isEnabled) {
-    return <ListRow title={TITLE} subtitle="Needs the barometer" value="Unavailable" />;
+    return <ListRow icon={ICON} title={TITLE} subtitle="Needs the barometer" value="Unavailable" />;
   }
 
   return (
     <SwitchRow
+      icon={ICON}
       title={TITLE}
       subtitle={
         locationAccess === 'always'
