@@ -1,7 +1,7 @@
 import { Layer, Map, Marker, Source, type MapRef } from '@vis.gl/react-maplibre';
 import * as maplibre from 'maplibre-gl';
 import 'maplibre-gl/dist/maplibre-gl.css';
-import { useRef, type ComponentType, type ReactElement } from 'react';
+import { useMemo, useRef, type ComponentType, type ReactElement } from 'react';
 
 import type { FileSystem } from '../../src/platform/files/FileSystem';
 import { readFile } from '../../src/platform/files/readFile';
@@ -19,12 +19,18 @@ import type { StyledMapProps } from '../../src/platform/maps/MapRenderers';
 /** MapLibre GL JS hands `file:` URLs to the browser, so they are renamed to `app-file:`. */
 const PROTOCOL_PREFIX = 'app-';
 
-function renderOverlay(id: string, { geometry, layer }: Overlay): ReactElement {
-  return (
-    <Source key={id} id={id} type="geojson" data={geometry}>
-      <Layer id={id} {...layer} />
-    </Source>
-  );
+type MapStyle = StyledMapProps['mapStyle'];
+
+/** `Source` and `Layer` components would disappear until a changed style has finished loading. */
+function addOverlays(style: MapStyle, overlays: readonly Overlay[]): MapStyle {
+  const sources = { ...style.sources };
+  const layers = [...style.layers];
+  for (const [index, { geometry, layer }] of overlays.entries()) {
+    const id = `overlay-${index}`;
+    sources[id] = { type: 'geojson', data: geometry };
+    layers.push({ ...layer, id, source: id });
+  }
+  return { ...style, sources, layers };
 }
 
 function MapLibreGlMap(props: StyledMapProps): ReactElement {
@@ -34,12 +40,17 @@ function MapLibreGlMap(props: StyledMapProps): ReactElement {
     mapRef.current?.easeTo({ ...viewState, duration: CAMERA_TRANSITION_MS }),
   );
   const { center, zoom, bearing } = camera.initialViewState;
+  const styleWithOverlays = useMemo(() => {
+    const overlays = lines.map(createLineOverlay);
+    if (accuracyCircle) overlays.push(createAccuracyOverlay(accuracyCircle));
+    return addOverlays(mapStyle, overlays);
+  }, [mapStyle, lines, accuracyCircle]);
 
   return (
     <Map
       ref={mapRef}
       mapLib={maplibre}
-      mapStyle={mapStyle}
+      mapStyle={styleWithOverlays}
       initialViewState={{ longitude: center[0], latitude: center[1], zoom, bearing }}
       transformRequest={(url) => ({ url: url.startsWith('file:') ? PROTOCOL_PREFIX + url : url })}
       interactive={isInteractive}
@@ -57,8 +68,6 @@ function MapLibreGlMap(props: StyledMapProps): ReactElement {
       }
       onContextMenu={({ lngLat }) => onLongPress?.({ lat: lngLat.lat, lon: lngLat.wrap().lng })}
     >
-      {lines.map((line, index) => renderOverlay(`line-${index}`, createLineOverlay(line)))}
-      {accuracyCircle && renderOverlay('accuracy', createAccuracyOverlay(accuracyCircle))}
       {annotations.map(({ id, position, view, onPress }) => (
         <Marker key={id} longitude={position.lon} latitude={position.lat} onClick={onPress}>
           {view}
