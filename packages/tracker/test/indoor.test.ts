@@ -7,6 +7,8 @@ import {
   getElapsedS,
   getTime,
   INDOORS,
+  NO_MOTION_ACCESS,
+  POOR_GPS,
   replayLegs,
   rest,
   simulateLegs,
@@ -29,7 +31,7 @@ describe('state', () => {
   });
 
   it('becomes indoor when hAccM stays above 50', () => {
-    const { snapshot } = replayLegs([walk(50), walk(80, { gpsCondition: 'gorge' })]);
+    const { snapshot } = replayLegs([walk(50), walk(80, POOR_GPS)]);
 
     expect(snapshot.trackingState).toBe('indoor');
   });
@@ -104,7 +106,7 @@ describe('floor', () => {
   it('includes the stairs that precede motion detection after a rest', () => {
     const legs = [climbStairs(6), rest(600), climbStairs(9, { durationS: 45 }), rest(20)];
 
-    expect(replayIndoors(legs, { hasMotionActivity: false }).snapshot.floor).toBe(5);
+    expect(replayIndoors(legs, NO_MOTION_ACCESS).snapshot.floor).toBe(5);
   });
 
   it('survives an hour of walking on one floor with changing weather', () => {
@@ -143,19 +145,17 @@ describe('floor', () => {
   });
 
   it('counts as climbed when poor fixes stay near the entrance', () => {
-    const poorGps = { gpsCondition: 'gorge' };
-    const legs = [walk(50), climbStairs(18, { durationS: 90, ...poorGps }), rest(30, poorGps)];
+    const legs = [walk(50), climbStairs(18, { durationS: 90, ...POOR_GPS }), rest(30, POOR_GPS)];
 
-    const { totals } = replayLegs([...legs, walk(30, { speedMps: 0.3, ...poorGps })]);
+    const { totals } = replayLegs([...legs, walk(30, { speedMps: 0.3, ...POOR_GPS })]);
 
     expect(totals.floorsClimbed).toBe(6);
   });
 
   it('counts as climbed when the user rests upstairs with poor fixes', () => {
-    const poorGps = { gpsCondition: 'gorge' };
-    const legs = [walk(50), climbStairs(18, { durationS: 90, ...poorGps }), rest(600, poorGps)];
+    const legs = [walk(50), climbStairs(18, { durationS: 90, ...POOR_GPS }), rest(600, POOR_GPS)];
 
-    expect(replayLegs([...legs, walk(10, poorGps)]).totals.floorsClimbed).toBe(6);
+    expect(replayLegs([...legs, walk(10, POOR_GPS)]).totals.floorsClimbed).toBe(6);
   });
 
   it('is null without a barometer', () => {
@@ -198,7 +198,7 @@ describe('points', () => {
 });
 
 describe('a 300 m climb in a gorge', () => {
-  const events = simulateLegs([walk(100), walk(1500, { climbM: 300, gpsCondition: 'gorge' })], {
+  const events = simulateLegs([walk(100), walk(1500, { climbM: 300, ...POOR_GPS })], {
     noise: { horizontalSigmaM: 5, verticalSigmaM: 5, barometerSigmaM: 0.3 },
   });
 
@@ -222,12 +222,11 @@ describe('a 300 m climb in a gorge', () => {
   });
 
   it('counts no floors for a stop in its first 300 m', () => {
-    const gorge = { gpsCondition: 'gorge' };
     const legs = [
       walk(100),
-      walk(150, { climbM: 30, ...gorge }),
-      rest(100, gorge),
-      walk(50, gorge),
+      walk(150, { climbM: 30, ...POOR_GPS }),
+      rest(100, POOR_GPS),
+      walk(50, POOR_GPS),
     ];
 
     expect(replayLegs(legs).totals.floorsClimbed).toBe(0);

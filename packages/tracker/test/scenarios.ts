@@ -14,6 +14,8 @@ export const rest = (durationS, options = {}) => ({ type: 'rest', durationS, ...
 export const climbStairs = (climbM, options = {}) => ({ type: 'stairs', climbM, ...options });
 
 export const INDOORS = { gpsCondition: 'indoors' };
+export const POOR_GPS = { gpsCondition: 'gorge' };
+export const NO_MOTION_ACCESS = { hasMotionActivity: false };
 
 /** Returns the time `elapsedS` after the default start of a scenario. */
 export function getTime(elapsedS) {

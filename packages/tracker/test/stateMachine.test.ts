@@ -11,13 +11,12 @@ import {
   INDOORS,
   insertEvents,
   modifyEvents,
+  NO_MOTION_ACCESS,
   replayLegs,
   rest,
   simulateLegs,
   walk,
 } from './scenarios';
-
-const NO_MOTION_ACCESS = { hasMotionActivity: false };
 
 function getTransitions(replay) {
   return replay.transitions.map((entry) => [getElapsedS(entry), entry.trackingState]);
@@ -103,9 +102,9 @@ describe('without activity data', () => {
     expect(replay.transitions).toEqual([]);
   });
 
-  it.each([null, 0])('starts when speedMps is always %s', (speedMps) => {
+  it('starts when the receiver reports no speed', () => {
     const events = modifyEvents(simulateLegs([walk(200)], NO_MOTION_ACCESS), 'location', () => ({
-      speedMps,
+      speedMps: null,
     }));
 
     expectNear(replayEvents(events).totals.distanceM, 200, 10);

@@ -11,14 +11,14 @@ import {
   getTime,
   INDOORS,
   insertEvents,
+  modifyEvents,
+  NO_MOTION_ACCESS,
   replayInBackground,
   replayLegs,
   rest,
   simulateLegs,
   walk,
 } from './scenarios';
-
-const NO_MOTION_ACCESS = { hasMotionActivity: false };
 
 it('rests at once when the activity is automotive', () => {
   const { snapshot } = replayLegs([walk(100), drive(20)]);
@@ -82,6 +82,14 @@ it('does not end a ride at a traffic light without activity data', () => {
   const legs = [drive(3000), rest(90), drive(300, { speedMps: 6 }), drive(3000)];
 
   expect(replayLegs(legs, NO_MOTION_ACCESS).points).toEqual([]);
+});
+
+it.each([null, 0])('records no drive when speedMps is always %s', (speedMps) => {
+  const events = modifyEvents(simulateLegs([drive(3000)], NO_MOTION_ACCESS), 'location', () => ({
+    speedMps,
+  }));
+
+  expect(replayEvents(events).points).toEqual([]);
 });
 
 it('records a bicycle ride at 25 km/h without activity data', () => {
@@ -169,4 +177,12 @@ it('does not mistake a run in gusty wind for a lift', () => {
   );
 
   expectNear(replayEvents(events).totals.distanceM, 1000, 10);
+});
+
+it('records nothing when a parked car accelerates without activity data', () => {
+  const acceleration = [3, 6, 9, 11].map((speedMps) => drive(3 * speedMps, { speedMps }));
+
+  const { points } = replayLegs([rest(60), ...acceleration, drive(1000)], NO_MOTION_ACCESS);
+
+  expect(points).toEqual([]);
 });

@@ -23,6 +23,8 @@ const MAX_WALKED_STEP_M = 0.6;
 
 /** A period without GPS signal: a building, or else a forest or a gorge. */
 interface SignalLoss {
+  /** The time and the position of the last signal. */
+  startedAt: number;
   entryPosition: Position | null;
   walkedClimbM: number;
   /** Climbed floors that can still turn out to be the slope of a gorge. */
@@ -100,7 +102,7 @@ export function monitorClimb(
 export function confirmFloorsClimbed(monitor: SignalMonitor, position: MeasuredFix | null): number {
   const { loss } = monitor;
   if (!loss || loss.isOutdoors || loss.unconfirmedFloorCount === 0) return 0;
-  if (position && !indicatesBuilding(position, loss, monitor.lastSignalAt)) return 0;
+  if (position && !indicatesBuilding(position, loss)) return 0;
   const floorCount = loss.unconfirmedFloorCount;
   loss.unconfirmedFloorCount = 0;
   return floorCount;
@@ -110,6 +112,7 @@ export function detectSignalLoss(monitor: SignalMonitor, now: number): void {
   if (monitor.loss || now - monitor.lastSignalAt < SIGNAL_TIMEOUT_MS) return;
   monitor.goodFixCount = 0;
   monitor.loss = {
+    startedAt: monitor.lastSignalAt,
     entryPosition: monitor.lastSignalPosition,
     walkedClimbM: 0,
     unconfirmedFloorCount: 0,
@@ -119,9 +122,9 @@ export function detectSignalLoss(monitor: SignalMonitor, now: number): void {
 }
 
 /** The user stayed near the entrance or returned to it, or no fix arrived since entering. */
-function indicatesBuilding(position: MeasuredFix, loss: SignalLoss, lastSignalAt: number): boolean {
+function indicatesBuilding(position: MeasuredFix, loss: SignalLoss): boolean {
   const isConclusive =
-    position.hAccM <= SIGNAL_H_ACC_M || position.measuredAt - lastSignalAt >= ENTRANCE_TIMEOUT_MS;
+    position.hAccM <= SIGNAL_H_ACC_M || position.measuredAt - loss.startedAt >= ENTRANCE_TIMEOUT_MS;
   return (
     isConclusive && estimateDistanceM(loss.entryPosition ?? position, position) <= ENTRANCE_RADIUS_M
   );

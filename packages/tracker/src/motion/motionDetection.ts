@@ -1,6 +1,7 @@
 import { MAX_GAP_MS, MINUTE_MS, SECOND_MS } from '../durations';
 import { estimateDistanceM } from '../geodesy';
 import { GOOD_H_ACC_M, type MeasuredFix } from '../position/MeasuredFix';
+import { isInRange, type NumberRange } from '../ranges';
 import type { Activity } from '../TrackerEvent';
 import { extendStreak, getStreakDurationMs, type Streak } from './Streak';
 
@@ -10,6 +11,13 @@ const MOTION_SPEED_MPS = 0.5;
 const MOTION_SPEED_DURATION_MS = 30 * SECOND_MS;
 /** Beyond the errors of both fixes. Detects a scramble that is slower than the speed rule. */
 const MOTION_DISPLACEMENT_M = 30;
+/** A displacement neither preempts the speed rule nor spans missing data. */
+const DISPLACEMENT_DURATION_RANGE_MS: NumberRange = {
+  min: MOTION_SPEED_DURATION_MS,
+  max: MAX_GAP_MS,
+};
+/** A run. Faster movement waits for the speed rule, which leaves time to recognize a car. */
+const MAX_DISPLACEMENT_SPEED_MPS = 4;
 /** Over a longer time, the drift of the position error could add up to the displacement. */
 const DISPLACEMENT_WINDOW_MS = 5 * MINUTE_MS;
 /** 160 m/h: slower than a tired climber, faster than the pressure change of a storm front. */
@@ -55,9 +63,11 @@ export function detectHorizontalMotion(
   if (fix.hAccM <= GOOD_H_ACC_M && (fix.speedMps !== null || displacementM <= 0)) {
     detection.lastConclusiveFixAt = fix.measuredAt;
   }
-  const isMoving =
-    getStreakDurationMs(detection.speedStreak) >= MOTION_SPEED_DURATION_MS ||
-    (anchorAgeMs <= MAX_GAP_MS && displacementM > MOTION_DISPLACEMENT_M);
+  const isDisplaced =
+    displacementM > MOTION_DISPLACEMENT_M && isInRange(anchorAgeMs, DISPLACEMENT_DURATION_RANGE_MS);
+  const streakMs = getStreakDurationMs(detection.speedStreak);
+  const mayBeCar = streakMs > 0 && speedMps > MAX_DISPLACEMENT_SPEED_MPS;
+  const isMoving = streakMs >= MOTION_SPEED_DURATION_MS || (isDisplaced && !mayBeCar);
   if (isMoving || anchorAgeMs > DISPLACEMENT_WINDOW_MS) detection.displacementAnchor = fix;
   // The climb window starts with the stationary timeout, so that it completes in time.
   if (isMoving) detection.climbAnchor = null;
