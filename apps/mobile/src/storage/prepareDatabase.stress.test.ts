@@ -1,14 +1,12 @@
 import fs from 'node:fs';
-import os from 'node:os';
 import path from 'node:path';
 
 import { openFileDatabase } from '../../dev/node/openFileDatabase';
+import { createTemporaryDirectory } from '../../test/stress/createTemporaryDirectory';
 import { UNREADABLE_DATABASE_FILES } from '../../test/unreadableDatabaseFiles';
 import { prepareDatabase } from './prepareDatabase';
 
-const directory = fs.mkdtempSync(path.join(os.tmpdir(), 'unreadable-database-'));
-
-afterAll(() => fs.rmSync(directory, { recursive: true }));
+const directory = createTemporaryDirectory();
 
 it.each(UNREADABLE_DATABASE_FILES)(
   'leaves a database file $description unchanged',

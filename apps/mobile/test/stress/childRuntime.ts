@@ -2,6 +2,7 @@ import fs from 'node:fs';
 import { getHeapSpaceStatistics } from 'node:v8';
 
 import type { SqlDatabase, SqlValue } from '../../src/platform/database/SqlDatabase';
+import type { PlatformServices } from '../../src/platform/PlatformServices';
 
 // The functions that a process of `ChildProgram` calls.
 
@@ -34,8 +35,18 @@ export function measureLiveBytes() {
     .reduce((sum, space) => sum + space.space_used_size, process.memoryUsage().arrayBuffers);
 }
 
+/** Counts the statements inside transactions, and kills the process at `killAtWriteCount`. */
+export function countWrites(platform: PlatformServices, killAtWriteCount?: number) {
+  const counter = { writeCount: 0 };
+  const database = observeTransactions(platform.openDatabase(), () => {
+    if (++counter.writeCount === killAtWriteCount) killProcess();
+  });
+  platform.openDatabase = () => database;
+  return counter;
+}
+
 /** Calls `onWrite` after each statement that is written inside a transaction. */
-export function observeTransactions(database: SqlDatabase, onWrite: () => void): SqlDatabase {
+function observeTransactions(database: SqlDatabase, onWrite: () => void): SqlDatabase {
   let isInTransaction = false;
   return {
     ...database,

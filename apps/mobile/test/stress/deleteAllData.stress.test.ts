@@ -58,7 +58,7 @@ async function exportWaypoint() {
 
 async function startBacktrack() {
   const positions = await recordWalk();
-  await app.services.navigation.startBacktrack();
+  app.services.navigation.startBacktrack();
   return positions;
 }
 

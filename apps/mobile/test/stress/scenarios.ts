@@ -2,7 +2,7 @@ import { createHikeScenario, DEFAULT_START, generateTruth, type Leg } from '@hik
 
 export const HOUR_MS = 3_600_000;
 export const DAY_MS = 24 * HOUR_MS;
-export const TRIP_DAY_COUNT = 5;
+const TRIP_DAY_COUNT = 5;
 
 /** A straight line, on which the distance between two points equals the distance walked. */
 const HILL_LEGS: Leg[] = [

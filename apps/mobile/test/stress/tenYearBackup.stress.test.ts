@@ -9,6 +9,9 @@ import type { TransferInput, TransferMessage } from './processes/transferHistory
 /** These tables hold values that belong to one phone. */
 const LOCAL_TABLES = ['settings', 'trackerState'];
 
+/** A zip archive ends with a directory, which lists two entries per day. */
+const MAX_DIRECTORY_BYTES_PER_DAY = 600;
+
 const rootDirectory = createTemporaryDirectory();
 const program = new ChildProgram<TransferInput, TransferMessage>('transferHistory', rootDirectory);
 
@@ -24,15 +27,6 @@ async function transferHistory(dayCount: number) {
 beforeAll(async () => {
   oneYear = await transferHistory(365);
   tenYears = await transferHistory(3650);
-  console.log(
-    JSON.stringify(
-      [oneYear, tenYears].map((x) => ({
-        ...x,
-        originalTables: x.originalTables.trackPoints,
-        restoredTables: 0,
-      })),
-    ),
-  );
 }, 900_000);
 
 it('restores ten years field for field', () => {
@@ -41,3 +35,13 @@ it('restores ten years field for field', () => {
   expect(originalTables.trackPoints!.rowCount).toBeGreaterThan(700_000);
   expect(omit(restoredTables, LOCAL_TABLES)).toEqual(omit(originalTables, LOCAL_TABLES));
 });
+
+it.each(['backupPeakBytes', 'restorePeakBytes'] as const)(
+  'adds only directory entries to %s for nine more years',
+  (name) => {
+    const addedBytesPerDay = (tenYears[name] - oneYear[name]) / (9 * 365);
+
+    expect(oneYear[name]).toBeGreaterThan(0);
+    expect(addedBytesPerDay).toBeLessThan(MAX_DIRECTORY_BYTES_PER_DAY);
+  },
+);

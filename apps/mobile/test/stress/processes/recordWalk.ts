@@ -1,13 +1,7 @@
 import { generateTruth, SensorModel } from '@hiking/simulator';
 
 import { launchFileBackedApp } from '../../../dev/node/launchFileBackedApp';
-import {
-  killProcess,
-  observeTransactions,
-  readInput,
-  reportStart,
-  sendMessage,
-} from '../childRuntime';
+import { countWrites, readInput, reportStart, sendMessage } from '../childRuntime';
 import { LONG_WALK } from '../scenarios';
 
 export interface WalkInput {
@@ -26,12 +20,8 @@ export interface WalkMessage {
 
 /** Continues `LONG_WALK` until the process is killed. */
 async function recordWalk({ directory, startMs, killAtWriteCount }: WalkInput) {
-  let writeCount = 0;
   const { platform, services } = await launchFileBackedApp(directory, (platform) => {
-    const database = observeTransactions(platform.openDatabase(), () => {
-      if (++writeCount === killAtWriteCount) killProcess();
-    });
-    platform.openDatabase = () => database;
+    countWrites(platform, killAtWriteCount);
     platform.clock.nowMs = startMs;
   });
   const { sensorSource } = platform;

@@ -2,13 +2,7 @@ import { type FileBackedApp, launchFileBackedApp } from '../../../dev/node/launc
 import { MIGRATIONS } from '../../../src/storage/migrations';
 import { prepareDatabase } from '../../../src/storage/prepareDatabase';
 import { describeError } from '../../../src/ui/describeError';
-import {
-  killProcess,
-  observeTransactions,
-  readInput,
-  reportStart,
-  sendMessage,
-} from '../childRuntime';
+import { countWrites, readInput, reportStart, sendMessage } from '../childRuntime';
 
 export interface OperationInput {
   directory: string;
@@ -63,13 +57,10 @@ const OPERATIONS = {
 };
 
 async function runOperation(input: OperationInput) {
-  let writeCount = 0;
+  let counter = { writeCount: 0 };
   let uuidCount = 0;
   const app = await launchFileBackedApp(input.directory, (platform) => {
-    const database = observeTransactions(platform.openDatabase(), () => {
-      if (++writeCount === input.killAtWriteCount) killProcess();
-    });
-    platform.openDatabase = () => database;
+    counter = countWrites(platform, input.killAtWriteCount);
     // Sequential identifiers make every complete run store the same rows.
     platform.random.createUuid = () => `uuid-${++uuidCount}`;
   });
@@ -79,7 +70,7 @@ async function runOperation(input: OperationInput) {
   const startMs = performance.now();
   const failureMessage = await OPERATIONS[input.operation](app);
   const durationMs = performance.now() - startMs;
-  sendMessage<OperationMessage>({ failureMessage, durationMs, writeCount });
+  sendMessage<OperationMessage>({ failureMessage, durationMs, ...counter });
 }
 
 void runOperation(readInput());
