@@ -1,5 +1,9 @@
 const androidPreset = require('jest-expo/android/jest-preset');
 const iosPreset = require('jest-expo/ios/jest-preset');
+const { availableParallelism } = require('node:os');
+
+/** Bounds the memory use: each worker loads React Native and CanvasKit. */
+const MAX_WORKER_COUNT = 4;
 
 /** Packages that are published as ES modules only, which Jest must transform. */
 const ES_MODULE_PACKAGES = [
@@ -20,6 +24,20 @@ const ES_MODULE_PACKAGES = [
   'suncalc',
 ].join('|');
 
+/** Large packages without Flow types. SWC transforms them in a fraction of Babel's time. */
+const SWC_PACKAGES = `${ES_MODULE_PACKAGES}|expo-router|react-native-(gesture-handler|reanimated)`;
+
+const SWC_TRANSFORMER = [
+  '@swc/jest',
+  {
+    jsc: {
+      target: 'es2022',
+      parser: { syntax: 'typescript', tsx: true },
+      transform: { react: { runtime: 'automatic' } },
+    },
+  },
+];
+
 /** Suites outside `npm test`. A file named `*.SUITE.test.ts` belongs to the project `SUITE`. */
 const EXTRA_SUITES = ['browser', 'build', 'conformance', 'stress'];
 
@@ -31,7 +49,7 @@ function createNodeProject(displayName, testMatch, excludedSuffixes = []) {
       '/node_modules/',
       ...excludedSuffixes.map((suffix) => `\\.${suffix}\\.test\\.ts$`),
     ],
-    transform: { '\\.m?[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
+    transform: { '\\.m?[jt]s$': SWC_TRANSFORMER },
     transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES})`],
   };
 }
@@ -53,7 +71,11 @@ function createNativeProject(platform, preset, testMatch) {
       '@shopify/flash-list/jestSetup.js',
       '@shopify/react-native-skia/jestSetup.js',
     ],
-    transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transform: {
+      [`/node_modules/(${SWC_PACKAGES})/.*\\.m?[jt]sx?$`]: SWC_TRANSFORMER,
+      ...preset.transform,
+      '\\.mjs$': preset.transform['\\.[jt]sx?$'],
+    },
     transformIgnorePatterns: [
       packagePattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES}|`),
       ...otherPatterns,
@@ -62,6 +84,7 @@ function createNativeProject(platform, preset, testMatch) {
 }
 
 module.exports = {
+  maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
   testTimeout: 120_000,
   projects: [
     createNodeProject('node', ['**/*.test.ts'], ['ios', 'android', ...EXTRA_SUITES]),
