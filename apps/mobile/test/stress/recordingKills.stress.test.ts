@@ -14,6 +14,9 @@ import { LONG_WALK } from './scenarios';
 
 const KILL_COUNT = 200;
 const RELAUNCH_DELAY_MS = 2000;
+const MAX_EXTRA_DISTANCE_M = 50;
+/** From 3 m below the last point to 3 m above it. */
+const MAX_EXTRA_ASCENT_M = 6;
 
 const rootDirectory = createTemporaryDirectory();
 const directory = path.join(rootDirectory, 'phone');
@@ -24,7 +27,7 @@ const results: (Awaited<ReturnType<typeof inspectCopy>> & { wasKilled: boolean }
 const committedPointTimes = new Set<number>();
 let finalFootprints: StoredFootprints;
 
-/** Totals run ahead of the last point by less than the 50 m or 3 m that save the next one. */
+/** Totals include the movement since the last point, which is too small to save the next one. */
 function hasConsistentTotals({ points, ...footprint }: StoredFootprints[number]) {
   const { cumulative, pointIndex, segmentIndex } = points.at(-1)!;
   const extraDistanceM = footprint.distanceM - cumulative.distanceM;
@@ -35,9 +38,9 @@ function hasConsistentTotals({ points, ...footprint }: StoredFootprints[number])
     footprint.segmentCount === segmentIndex + 1 &&
     points.every(({ altM }) => altM <= footprint.peakM + 1e-6) &&
     extraDistanceM >= 0 &&
-    extraDistanceM < 50 &&
+    extraDistanceM < MAX_EXTRA_DISTANCE_M &&
     extraAscentM >= 0 &&
-    extraAscentM < 3
+    extraAscentM < MAX_EXTRA_ASCENT_M
   );
 }
 
