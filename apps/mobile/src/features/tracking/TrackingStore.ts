@@ -8,14 +8,7 @@ import type {
   TrackerSnapshot,
   TrackingState,
 } from '@hiking/tracker';
-import {
-  action,
-  computed,
-  makeObservable,
-  observable,
-  observableRef,
-  observableStruct,
-} from 'mobx';
+import { action, computed, makeObservable, observable, observableRef } from 'mobx';
 
 import type { PlatformServices } from '../../platform/PlatformServices';
 import type { Footprint, TrackPoint } from '../../storage/Footprint';
@@ -43,29 +36,30 @@ export class TrackingStore {
   /** Replaced on every event. */
   snapshot: TrackerSnapshot;
   /** Copied from `snapshot`, because an observed computed value would run on every event. */
-  trackingState: TrackingState;
-  isGpsWeak: boolean;
-  samplingMode: SamplingMode;
+  trackingState: TrackingState = 'resting';
+  isGpsWeak = false;
   /** Why the latest commit failed, or null when it succeeded. */
   storageFailure: StorageFailure | null = null;
   /** The number of visible screens that show the live position. */
   positionDisplayCount = 0;
   isPositionShared = false;
 
+  /** The fields of `samplingMode`, which is too slow to compare structurally on every event. */
+  private locationAccuracy: SamplingMode['locationAccuracy'] = 'off';
+  private needsBackgroundExecution = false;
   private recorder: Recorder;
   private readonly eventListeners: EventListener[] = [];
 
   constructor(private readonly dependencies: TrackingDependencies) {
     this.recorder = this.createRecorder();
     this.snapshot = this.recorder.getSnapshot();
-    this.trackingState = this.snapshot.trackingState;
-    this.isGpsWeak = this.snapshot.isGpsWeak;
-    this.samplingMode = this.recorder.getSamplingMode();
-    makeObservable(this, {
+    this.readRecorder();
+    makeObservable<this, keyof SamplingMode>(this, {
       snapshot: observableRef,
       trackingState: observable,
       isGpsWeak: observable,
-      samplingMode: observableStruct,
+      locationAccuracy: observable,
+      needsBackgroundExecution: observable,
       storageFailure: observable,
       positionDisplayCount: observable,
       isPositionShared: observable,
@@ -78,6 +72,11 @@ export class TrackingStore {
       addPositionDisplay: action,
       setPositionShared: action,
     });
+  }
+
+  get samplingMode(): SamplingMode {
+    const { locationAccuracy, needsBackgroundExecution } = this;
+    return { locationAccuracy, needsBackgroundExecution };
   }
 
   get lastFix(): Fix | null {
@@ -171,10 +170,13 @@ export class TrackingStore {
   }
 
   private readRecorder(): void {
-    this.snapshot = this.recorder.getSnapshot();
-    this.trackingState = this.snapshot.trackingState;
-    this.isGpsWeak = this.snapshot.isGpsWeak;
-    this.samplingMode = this.recorder.getSamplingMode();
+    const snapshot = this.recorder.getSnapshot();
+    const samplingMode = this.recorder.getSamplingMode();
+    this.snapshot = snapshot;
+    this.trackingState = snapshot.trackingState;
+    this.isGpsWeak = snapshot.isGpsWeak;
+    this.locationAccuracy = samplingMode.locationAccuracy;
+    this.needsBackgroundExecution = samplingMode.needsBackgroundExecution;
     this.dependencies.time.readClock();
   }
 
