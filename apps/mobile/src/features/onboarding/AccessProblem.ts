@@ -18,7 +18,7 @@ function findLocationProblem(status: DeviceAccessStatus): AccessProblem | null {
     return createBlockingProblem('Location services are turned off on this phone.', 'settings');
   }
   if (status.locationPermission === 'undetermined') {
-    return createBlockingProblem('The app needs your location to record hikes.', 'prompt');
+    return createBlockingProblem('Allow this app to use your location.', 'prompt');
   }
   if (status.locationPermission === 'denied') {
     return createBlockingProblem('Location access is turned off for this app.', 'settings');
