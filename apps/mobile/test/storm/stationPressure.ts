@@ -8,6 +8,11 @@ const WINDOW_MS = 3 * 3_600_000;
 const STORM_FALL_HPA = 4;
 const COMPARISON_INTERVAL_MIN = 30;
 
+interface RunningApp {
+  platform: Pick<FakePlatform, 'notifier' | 'sensorSource'>;
+  services: AppServices;
+}
+
 /** A weather station records one value per minute. */
 export function readStationPressure(filePath: string): PressureEvent[] {
   return readRecording(filePath).filter((event) => event.type === 'pressure');
@@ -35,7 +40,7 @@ export function analyzeStationPressure(events: readonly PressureEvent[]) {
 
 /** Delivers one value per `intervalMin`, and compares each trend with the station's own change. */
 export function replayStationPressure(
-  { platform, services }: { platform: FakePlatform; services: AppServices },
+  { platform, services }: RunningApp,
   events: readonly PressureEvent[],
   intervalMin: number,
 ) {
