@@ -27,6 +27,7 @@ export function DeleteRow({
       <ListRow
         icon="trash-outline"
         color="danger"
+        hasChevron={false}
         title={title}
         onPress={() => setIsDialogOpen(true)}
       />

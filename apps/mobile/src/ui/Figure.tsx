@@ -21,7 +21,7 @@ interface FigureProps {
 export function Figure({ value, variant = 'figure', color }: FigureProps): ReactElement {
   const unitStyle = { fontSize: UNIT_FONT_SIZES[variant], letterSpacing: 0 };
   // Splitting on a capture group puts the units at the odd indexes.
-  const parts = value.split(/( [a-z/]+ ?)/);
+  const parts = value.split(/( (?:MB|[a-z/]+) ?)/);
   return (
     <Text variant={variant} color={color} numberOfLines={1} adjustsFontSizeToFit>
       {parts.map((part, index) =>

@@ -14,6 +14,8 @@ interface ListRowProps {
   icon?: IconName;
   color?: ColorName;
   onPress?: () => void;
+  /** False for a row that acts instead of leading somewhere. */
+  hasChevron?: boolean;
   /** Controls at the end of the row, in place of the chevron. */
   accessory?: ReactNode;
 }
@@ -25,6 +27,7 @@ export function ListRow({
   icon,
   color,
   onPress,
+  hasChevron = true,
   accessory,
 }: ListRowProps): ReactElement {
   const content = (
@@ -47,7 +50,9 @@ export function ListRow({
           </Text>
         )}
       </View>
-      {onPress && !accessory && <Icon name="chevron-forward" size={18} color="secondaryText" />}
+      {onPress && hasChevron && !accessory && (
+        <Icon name="chevron-forward" size={18} color="secondaryText" />
+      )}
     </>
   );
   return (

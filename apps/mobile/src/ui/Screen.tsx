@@ -86,7 +86,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.xs,
   },
   tabHeader: { paddingLeft: SPACING.lg, flexWrap: 'wrap', alignContent: 'center' },
-  stackTitle: { flex: 1, minWidth: 0 },
+  stackTitle: { flex: 1, minWidth: 0, marginRight: SPACING.md },
   tabTitle: { flexGrow: 1 },
   actions: { flexDirection: 'row', alignItems: 'center' },
   content: { flexGrow: 1, gap: SPACING.lg, padding: SPACING.lg, paddingTop: SPACING.sm },

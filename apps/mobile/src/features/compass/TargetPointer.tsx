@@ -6,7 +6,7 @@ import { RADIUS } from '../../ui/theme';
 import { useTheme } from '../../ui/ThemeContext';
 import { getDialPoint, type DialRadii } from './dialGeometry';
 
-const POINTER_SIZE_PT = 40;
+const POINTER_SIZE_PT = 34;
 
 interface TargetPointerProps {
   bearingDeg: number;
@@ -26,7 +26,7 @@ export function TargetPointer({ bearingDeg, radii }: TargetPointerProps): ReactE
   };
   return (
     <View style={[styles.pointer, pointerStyle]}>
-      <Icon name="arrow-up" size={24} color="onAccent" />
+      <Icon name="arrow-up" size={20} color="onAccent" />
     </View>
   );
 }

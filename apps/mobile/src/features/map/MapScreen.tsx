@@ -1,7 +1,9 @@
+import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useServices } from '../../ServicesContext';
 import { SPACING } from '../../ui/theme';
 import { useTheme } from '../../ui/ThemeContext';
 import { useLayoutSize } from '../../ui/useLayoutSize';
@@ -9,23 +11,26 @@ import { LocationAccessBanner } from '../safety/position/LocationAccessBanner';
 import { LiveMap } from './LiveMap';
 
 /** The map stays below the status bar, because MapKit would offset its center by the inset. */
-export function MapScreen(): ReactElement {
+export const MapScreen = observer(function MapScreen(): ReactElement {
+  const { problem } = useServices().access;
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { size, onLayout } = useLayoutSize();
   return (
     <View style={[styles.fill, { paddingTop: insets.top, backgroundColor: colors.background }]}>
-      <View style={styles.banner}>
-        <LocationAccessBanner />
-      </View>
+      {problem?.preventsRecording && (
+        <View style={styles.banner}>
+          <LocationAccessBanner />
+        </View>
+      )}
       <View testID="map-frame" onLayout={onLayout} style={styles.fill}>
         {size && <LiveMap size={size} />}
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  banner: { paddingHorizontal: SPACING.sm },
+  banner: { padding: SPACING.sm },
 });

@@ -6,7 +6,11 @@ import { Banner } from '../../ui/Banner';
 import { useRunAction } from '../../ui/useRunAction';
 
 /** Names the missing permission or sensor that affects recording most. */
-export const AccessBanner = observer(function AccessBanner(): ReactElement | null {
+export const AccessBanner = observer(function AccessBanner({
+  title,
+}: {
+  title?: string;
+}): ReactElement | null {
   const { access, platform } = useServices();
   const runAction = useRunAction();
   const { problem } = access;
@@ -26,7 +30,7 @@ export const AccessBanner = observer(function AccessBanner(): ReactElement | nul
   };
   return (
     <Banner
-      title={problem.title}
+      title={title ?? problem.title}
       message={problem.message}
       icon={problem.remedy ? 'warning' : 'information-circle'}
       color={problem.preventsRecording ? 'danger' : 'accent'}

@@ -80,7 +80,9 @@ function Card({ href, icon, color, name, status, stats }: CardProps): ReactEleme
         </Text>
         <Icon name="chevron-forward" size={16} color="secondaryText" />
       </View>
-      <StatRow stats={stats} />
+      <View aria-hidden>
+        <StatRow stats={stats} />
+      </View>
     </Touchable>
   );
 }

@@ -35,6 +35,7 @@ export function DataSettings(): ReactElement {
         title="Share diagnostics"
         subtitle="Errors and state changes, without positions or names"
         icon="pulse-outline"
+        hasChevron={false}
         onPress={() => runAction(shareDiagnostics, 'Could not share the diagnostics.')}
       />
       <DeleteRow

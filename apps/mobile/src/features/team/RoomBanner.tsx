@@ -44,7 +44,7 @@ export const RoomBanner = observer(function RoomBanner({
       />
     );
   }
-  if (locationAccess === 'none') return <AccessBanner />;
+  if (locationAccess === 'none') return <AccessBanner title="Your team cannot see you" />;
   if (!ownPosition) {
     return (
       <Banner

@@ -110,6 +110,6 @@ const styles = StyleSheet.create({
     alignContent: 'center',
     marginTop: SPACING.xs,
   },
-  details: { flexDirection: 'row', alignItems: 'center', marginTop: SPACING.sm },
+  details: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, marginTop: SPACING.sm },
   detailLines: { flex: 1, gap: 2 },
 });

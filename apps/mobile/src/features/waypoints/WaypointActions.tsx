@@ -28,6 +28,7 @@ export function WaypointActions({ waypoint }: { waypoint: Waypoint }): ReactElem
       <ListRow
         icon="share-outline"
         title="Export GPX"
+        hasChevron={false}
         onPress={() => runAction(() => waypoints.exportWaypoints([waypoint]), 'Could not export.')}
       />
       <DeleteRow

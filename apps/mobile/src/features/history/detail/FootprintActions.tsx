@@ -21,6 +21,7 @@ export function FootprintActions({ footprint }: { footprint: Footprint }): React
           title="Delete"
           icon="trash-outline"
           color="danger"
+          hasChevron={false}
           onPress={() => setIsDeleteDialogOpen(true)}
         />
       </Section>

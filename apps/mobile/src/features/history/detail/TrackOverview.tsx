@@ -33,4 +33,4 @@ export function TrackOverview({ footprint, points }: TrackOverviewProps): ReactE
   );
 }
 
-const styles = StyleSheet.create({ map: { height: 160 } });
+const styles = StyleSheet.create({ map: { height: 184 } });

@@ -52,12 +52,12 @@ export const MapOptionsDialog = observer(function MapOptionsDialog({
       )}
       <Section>
         <ListRow
-          icon="download-outline"
+          icon="cloud-download-outline"
           title="Download this area"
           onPress={() => openScreen(getDownloadMapHref(visibleBounds))}
         />
         <ListRow
-          icon="folder-open-outline"
+          icon="map-outline"
           title="Offline maps"
           onPress={() => openScreen('/offline-maps')}
         />

@@ -13,7 +13,8 @@ import { SPACING } from '../../../ui/theme';
 import { DownloadStatus } from './DownloadStatus';
 import { ReadyRegionRow } from './ReadyRegionRow';
 
-const INSTRUCTIONS = 'Move the map to where you will hike, then choose “Download this area”.';
+const INSTRUCTIONS =
+  'Move the map to where you will hike, tap the layers button and choose “Download this area”.';
 
 export const OfflineMapsScreen = observer(function OfflineMapsScreen(): ReactElement {
   const { regions } = useServices().offlineMaps;

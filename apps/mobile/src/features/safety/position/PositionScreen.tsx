@@ -21,6 +21,8 @@ import { LocationAccessBanner } from './LocationAccessBanner';
 import { useDisplayedFix } from './useDisplayedFix';
 
 const TITLE = 'My position';
+const ACCESS_ADVICE =
+  'Tap the notice above to allow precise location. Your coordinates then appear here.';
 const FIRST_FIX_ADVICE =
   'Move to where you can see the sky. GPS works without mobile signal, but the first fix can take a few minutes.';
 
@@ -40,7 +42,7 @@ export const PositionScreen = observer(function PositionScreen(): ReactElement {
         <EmptyState
           icon="locate"
           title="No GPS fix yet"
-          message={access.problem?.preventsRecording ? undefined : FIRST_FIX_ADVICE}
+          message={access.problem?.preventsRecording ? ACCESS_ADVICE : FIRST_FIX_ADVICE}
         />
       </Screen>
     );
