@@ -62,6 +62,8 @@ function MapLibreGlMap(props: StyledMapProps): ReactElement {
         Object.assign(globalThis, { maplibreMap: target });
         camera.handleLoad();
       }}
+      onRender={({ target }) => target.getContainer().setAttribute('aria-busy', 'true')}
+      onIdle={({ target }) => target.getContainer().setAttribute('aria-busy', 'false')}
       onMoveStart={({ originalEvent }) => camera.handleMoveStart(originalEvent !== undefined)}
       onMoveEnd={({ target, viewState }) =>
         camera.handleMoveEnd({ ...viewState, center: target.getCenter().wrap().toArray() })

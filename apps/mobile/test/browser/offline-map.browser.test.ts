@@ -7,6 +7,9 @@ import { openPreview } from './openPreview';
 
 const SCREENSHOT_PATH = path.join(__dirname, '../../../../test-results/offline-map.png');
 
+/** The app below the preview bar. */
+const APP_AREA = { x: 0, y: 24, width: 390, height: 844 };
+
 /** With the margin that the screen adds, this is the whole Innsbruck data set. */
 const DOWNLOAD_ROUTE = '/offline-maps/download?west=11.27&south=47.23&east=11.49&north=47.385';
 const NORDKETTE_VIEW = { center: [11.3825, 47.3035], zoom: 14 };
@@ -57,11 +60,14 @@ beforeAll(async () => {
     glyphUrl: urls.glyphs,
   });
   browser = await launchChromium();
-  ({ page, errors } = await openPreview(browser, `/?${parameters}`, { deviceScaleFactor: 2 }));
+  ({ page, errors } = await openPreview(browser, `/?${parameters}`, {
+    deviceScaleFactor: 2,
+    viewport: { width: APP_AREA.width, height: APP_AREA.y + APP_AREA.height },
+  }));
 
   await page.evaluate((route) => globalThis.router.push(route), DOWNLOAD_ROUTE);
   await page.getByRole('button', { name: 'Download', exact: true }).click();
-  await page.getByText('Ready', { exact: true }).waitFor({ timeout: 120_000 });
+  await page.getByText('Ready', { exact: true }).waitFor();
   await page.getByRole('button', { name: 'Back', exact: true }).click();
   await page.locator('.maplibregl-map').waitFor({ state: 'detached' });
 
@@ -78,7 +84,7 @@ beforeAll(async () => {
   await page.waitForFunction(() => 'maplibreMap' in globalThis);
   await page.evaluate((view) => void globalThis.maplibreMap.jumpTo(view), NORDKETTE_VIEW);
   await waitForIdleMap();
-  await page.screenshot({ path: SCREENSHOT_PATH });
+  await page.screenshot({ path: SCREENSHOT_PATH, clip: APP_AREA });
 }, 300_000);
 
 afterAll(async () => {

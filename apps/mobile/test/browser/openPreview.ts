@@ -1,6 +1,7 @@
 import type { Browser, Page } from 'playwright-core';
 
-const LAUNCH_TIMEOUT_MS = 100_000;
+/** Long enough for Metro's first bundle, or a map download, on a busy machine. */
+const ACTION_TIMEOUT_MS = 100_000;
 
 interface PreviewOptions {
   viewport?: { width: number; height: number };
@@ -21,10 +22,12 @@ export async function openPreview(
 ): Promise<Preview> {
   const page = await browser.newPage({
     baseURL: process.env.PREVIEW_URL,
+    locale: 'en-US',
     viewport: { width: 390, height: 844 },
     permissions: ['clipboard-read', 'clipboard-write'],
     ...options,
   });
+  page.setDefaultTimeout(ACTION_TIMEOUT_MS);
   // Without Metro's sockets, saving a file cannot reload the page in the middle of a test.
   await page.routeWebSocket(/\/(hot|message)\b/, () => undefined);
 
@@ -46,6 +49,6 @@ export async function openPreview(
 }
 
 async function waitForLaunch(page: Page, route: string) {
-  await page.goto(route, { timeout: LAUNCH_TIMEOUT_MS });
-  await page.getByLabel('Preview controls').waitFor({ timeout: LAUNCH_TIMEOUT_MS });
+  await page.goto(route);
+  await page.getByLabel('Preview controls').waitFor();
 }

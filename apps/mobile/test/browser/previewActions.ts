@@ -1,5 +1,15 @@
 import type { FileChooser, Page } from 'playwright-core';
 
+/** A measured layout renders again, and Skia draws a frame later. Neither reports completion. */
+const RENDER_FRAME_COUNT = 10;
+
+/** Counts frames instead of time, so that a slow machine waits longer. */
+export function waitForRender(page: Page) {
+  return page.evaluate(async (frameCount) => {
+    for (let index = 0; index < frameCount; index++) await new Promise(requestAnimationFrame);
+  }, RENDER_FRAME_COUNT);
+}
+
 /** Runs the simulation for `durationS` at once, whatever the playback speed. */
 export function advanceTime(page: Page, durationS: number) {
   return page.evaluate((seconds) => globalThis.preview.phone.advanceTime(seconds), durationS);

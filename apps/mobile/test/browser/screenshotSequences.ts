@@ -1,9 +1,14 @@
-import { formatGpx } from '@hiking/gpx';
 import type { Page } from 'playwright-core';
 
-import { LANDMARKS } from '../../dev/simulation/landmarks';
-import { PREVIEW_SCENARIOS } from '../../dev/simulation/previewScenarios';
-import { advanceTime, navigateTo, pickFile, pressButton } from './previewActions';
+import { advanceTime, pressButton } from './previewActions';
+import {
+  createRoom,
+  followRoute,
+  importRoute,
+  openOwnBackup,
+  ROUTE_NAME,
+  selectTwoDays,
+} from './userFlows';
 
 export interface ScreenshotStep {
   name: string;
@@ -20,56 +25,7 @@ interface ScreenshotSequence {
   steps: ScreenshotStep[];
 }
 
-function importRoute(page: Page) {
-  const points = PREVIEW_SCENARIOS.hike.legs.flatMap((leg) =>
-    leg.type === 'path' ? leg.points : [],
-  );
-  const gpx = formatGpx({
-    tracks: [
-      {
-        name: 'Hafelekar from Hungerburg',
-        segments: [points.map((point) => ({ ...point, t: null }))],
-      },
-    ],
-    waypoints: [
-      { ...LANDMARKS.seegrube, t: null, name: 'Seegrube' },
-      { ...LANDMARKS.hungerburg, t: null, name: 'Car park at the Hungerburg funicular station' },
-    ],
-  });
-  return pickFile(page, 'Import GPX', {
-    name: 'hafelekar.gpx',
-    mimeType: 'application/gpx+xml',
-    buffer: Buffer.from(gpx),
-  });
-}
-
-async function createRoom(page: Page) {
-  await page.getByRole('textbox', { name: 'Display name' }).fill('Alex');
-  await pressButton(page, 'Create room');
-  // One simulated teammate is greyed out by then.
-  await advanceTime(page, 180);
-}
-
-async function followRoute(page: Page) {
-  await pressButton(page, /^Hafelekar from/);
-  await pressButton(page, 'Follow');
-  await advanceTime(page, 10);
-}
-
-async function downloadMap(page: Page) {
-  await pressButton(page, 'Download');
-  await navigateTo(page, '/offline-maps');
-}
-
-async function openOwnBackup(page: Page) {
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    pressButton(page, 'Back up everything'),
-  ]);
-  // Today's footprint now differs from its backup.
-  await advanceTime(page, 60);
-  await pickFile(page, 'Restore from a backup', await download.path());
-}
+const DOWNLOAD_HREF = '/offline-maps/download?west=11.36&south=47.28&east=11.41&north=47.32';
 
 const createButtonPress = (name: string | RegExp) => (page: Page) => pressButton(page, name);
 
@@ -79,12 +35,13 @@ const EMPTY_STEPS: ScreenshotStep[] = [
   { name: 'position', href: '/position', expectedText: 'My position' },
   { name: 'map', href: '/map', expectedText: 'Map offline' },
   { name: 'history', href: '/history', expectedText: 'No footprints yet' },
-  { name: 'charts', href: '/charts', expectedText: 'Charts' },
+  { name: 'charts', href: '/charts', expectedText: 'No footprint today yet' },
   { name: 'team', href: '/team', expectedText: 'Create room' },
   { name: 'routes', href: '/routes', expectedText: 'No routes yet' },
   { name: 'waypoints', href: '/waypoints', expectedText: 'No waypoints yet' },
   { name: 'offline-maps', href: '/offline-maps', expectedText: 'No offline maps yet' },
   { name: 'backup', href: '/backup', expectedText: 'Back up everything' },
+  { name: 'unknown-link', href: '/unknown', expectedText: 'could not be opened' },
 ];
 
 const FULL_STEPS: ScreenshotStep[] = [
@@ -118,25 +75,39 @@ const FULL_STEPS: ScreenshotStep[] = [
   { name: 'backup', href: '/backup', expectedText: 'Back up everything' },
   { name: 'restore', prepare: openOwnBackup, expectedText: 'Backup of' },
   { name: 'routes', href: '/routes', prepare: importRoute, expectedText: 'Imported 1 route' },
-  { name: 'route', prepare: createButtonPress(/^Hafelekar from/), expectedText: 'Typical time' },
+  { name: 'route', prepare: createButtonPress(ROUTE_NAME), expectedText: 'Typical time' },
   {
-    name: 'download-map',
-    prepare: createButtonPress(/^Download map/),
-    expectedText: 'Estimated size',
+    name: 'delete-route',
+    prepare: createButtonPress('Delete route'),
+    expectedText: 'will be removed',
   },
-  { name: 'offline-maps', prepare: downloadMap, expectedText: 'Ready' },
+  { name: 'download-map', href: DOWNLOAD_HREF, expectedText: 'Estimated size' },
   {
     name: 'offline-map',
-    prepare: createButtonPress(/^Hafelekar from/),
-    expectedText: 'works without signal',
+    prepare: createButtonPress('Download'),
+    expectedText: 'This map works without signal',
   },
+  { name: 'offline-maps', href: '/offline-maps', expectedText: 'Ready' },
   { name: 'waypoints', href: '/waypoints', expectedText: 'Seegrube' },
   { name: 'waypoint', prepare: createButtonPress(/^Seegrube/), expectedText: 'Navigate' },
+  {
+    name: 'rename-waypoint',
+    prepare: createButtonPress('Rename'),
+    expectedText: 'Rename waypoint',
+  },
+  { name: 'trip', href: '/history', prepare: selectTwoDays, expectedText: '2 days' },
   { name: 'team', href: '/team', prepare: createRoom, expectedText: 'Mara' },
   // The Map tab stays mounted, and redrawing it would slow every later step.
   { name: 'map', href: '/routes', prepare: followRoute, expectedText: 'Waypoints' },
-  { name: 'now-following', href: '/', expectedText: 'Logging' },
+  { name: 'now-following', href: '/', expectedText: 'On route' },
+  { name: 'compass-following', href: '/compass', expectedText: 'GPS accuracy' },
   { name: 'following', href: '/routes/following', expectedText: 'Reverse' },
+  {
+    name: 'invitation',
+    href: '/team',
+    prepare: createButtonPress('Invite'),
+    expectedText: 'Invite to room',
+  },
 ];
 
 /** The steps of a sequence share one page, and each keeps the data of the steps before it. */
@@ -147,13 +118,26 @@ export const SCREENSHOT_SEQUENCES: ScreenshotSequence[] = [
     steps: [
       { name: 'permissions', expectedText: 'Grant' },
       { name: 'declined', prepare: createButtonPress('Not now'), expectedText: 'Not recording' },
+      {
+        name: 'compass',
+        href: '/compass',
+        prepare: (page) => advanceTime(page, 5),
+        expectedText: 'GPS accuracy',
+      },
+      { name: 'position', href: '/position', expectedText: 'No GPS fix yet' },
+      { name: 'map', href: '/map', expectedText: 'Waypoints' },
+      {
+        name: 'map-layers',
+        prepare: createButtonPress('Map layers'),
+        expectedText: 'Download this area',
+      },
     ],
   },
   { name: 'empty', parameters: { scenario: 'rest', network: 'off' }, steps: EMPTY_STEPS },
   { name: 'full', parameters: { scenario: 'hike' }, steps: FULL_STEPS },
   {
     name: 'indoor',
-    parameters: { scenario: 'stairs' },
+    parameters: { scenario: 'stairs', units: 'imperial' },
     steps: [
       { name: 'now', expectedText: 'Vertical climb' },
       {

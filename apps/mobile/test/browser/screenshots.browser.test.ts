@@ -5,7 +5,7 @@ import { loadInnsbruckTiles } from '../../dev/tiles/loadInnsbruckTiles';
 import { TileServer } from '../../dev/tiles/TileServer';
 import { launchChromium } from './launchChromium';
 import { openPreview } from './openPreview';
-import { navigateTo } from './previewActions';
+import { navigateTo, waitForRender } from './previewActions';
 import { SCREENSHOT_SEQUENCES } from './screenshotSequences';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../../../test-results/screenshots');
@@ -15,8 +15,8 @@ const VIEWPORTS = [
 ];
 const THEMES = ['light', 'night', 'dark'];
 
-/** Layout and Skia draw over several frames, and report no completion. */
-const RENDER_DELAY_MS = 250;
+/** A step can download a map, and takes six screenshots with software rendering. */
+const STEP_TIMEOUT_MS = 300_000;
 
 /** The data set holds a small area and a few glyph ranges. The browser logs each 404 as an error. */
 const MISSING_TILE_ERROR = /status of 404 .* at \S+\/(vector|terrarium|glyphs)\//;
@@ -40,10 +40,10 @@ afterAll(async () => {
 });
 
 /** Runs in the page. True also when no topographic map is on screen. */
-function isMapDrawn() {
-  const container = document.querySelector('.maplibregl-map:not([aria-hidden="true"] *)');
-  const map = globalThis.maplibreMap;
-  return !container?.checkVisibility() || (map?.getContainer() === container && map.loaded());
+function areMapsDrawn() {
+  return [...document.querySelectorAll('.maplibregl-map')]
+    .filter((container) => container.checkVisibility())
+    .every((container) => container.ariaBusy === 'false');
 }
 
 async function takeScreenshots(page, fileName) {
@@ -54,8 +54,8 @@ async function takeScreenshots(page, fileName) {
         (changes) => globalThis.preview.phone.services.settings.updateSettings(changes),
         { theme },
       );
-      await page.waitForTimeout(RENDER_DELAY_MS);
-      await page.waitForFunction(isMapDrawn);
+      await waitForRender(page);
+      await page.waitForFunction(areMapsDrawn);
       await page.screenshot({
         path: path.join(OUTPUT_DIRECTORY, `${viewport.width}-${theme}`, fileName),
       });
@@ -90,5 +90,6 @@ describe.each(SCREENSHOT_SEQUENCES)('$name', (sequence) => {
 
       expect(errors.splice(0).filter((error) => !MISSING_TILE_ERROR.test(error))).toEqual([]);
     },
+    STEP_TIMEOUT_MS,
   );
 });
