@@ -1,4 +1,4 @@
-import { Layer, Map, Marker, Source, type MapRef } from '@vis.gl/react-maplibre';
+import { Map, Marker, type MapRef } from '@vis.gl/react-maplibre';
 import * as maplibre from 'maplibre-gl';
 import 'maplibre-gl/dist/maplibre-gl.css';
 import { useMemo, useRef, type ComponentType, type ReactElement } from 'react';
