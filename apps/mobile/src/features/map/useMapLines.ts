@@ -45,5 +45,5 @@ export function useMapLines(sources: LineSources): MapLines {
       trackBounds: track.bounds,
       routeBounds: route.bounds,
     };
-  }, [track, route, outlines, colors]);
+  }, [track, route, outlines, colors, canShowTrack]);
 }
