@@ -1,6 +1,5 @@
 import {
   createHikeScenario,
-  DEFAULT_START,
   drawRealisticNoise,
   generateEvents,
   type Terrain,
