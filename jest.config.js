@@ -38,6 +38,9 @@ const SWC_TRANSFORMER = [
   },
 ];
 
+/** Reading a global is slow in Jest's sandbox, unless it is injected into each module. */
+const INJECTED_GLOBALS = ['Array', 'Math', 'Number', 'Object'];
+
 /** Suites outside `npm test`. A file named `*.SUITE.test.ts` belongs to the project `SUITE`. */
 const EXTRA_SUITES = ['browser', 'build', 'conformance', 'stress'];
 
@@ -45,6 +48,7 @@ function createNodeProject(displayName, testMatch, excludedSuffixes = []) {
   return {
     displayName,
     testMatch,
+    sandboxInjectedGlobals: INJECTED_GLOBALS,
     testPathIgnorePatterns: [
       '/node_modules/',
       ...excludedSuffixes.map((suffix) => `\\.${suffix}\\.test\\.ts$`),
@@ -62,6 +66,7 @@ function createNativeProject(platform, preset, testMatch) {
     displayName: platform,
     testMatch: [`**/*.${platform}.test.ts?(x)`, ...testMatch],
     testPathIgnorePatterns: ['/node_modules/', platform === 'ios' ? '\\.android\\.' : '\\.ios\\.'],
+    sandboxInjectedGlobals: INJECTED_GLOBALS,
     testEnvironment: '<rootDir>/apps/mobile/test/setup/SkiaEnvironment.js',
     resolver: '<rootDir>/apps/mobile/test/setup/resolveModule.js',
     setupFiles: [
