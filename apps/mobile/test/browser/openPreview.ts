@@ -1,11 +1,12 @@
 import type { Browser, Page } from 'playwright-core';
 
-/** Long enough for Metro's first bundle, or a map download, on a busy machine. */
+/** Long enough for a map download on a busy machine. */
 const ACTION_TIMEOUT_MS = 100_000;
 
 interface PreviewOptions {
   viewport?: { width: number; height: number };
   deviceScaleFactor?: number;
+  timeoutMs?: number;
 }
 
 export interface Preview {
@@ -18,7 +19,7 @@ export interface Preview {
 export async function openPreview(
   browser: Browser,
   route: string,
-  options: PreviewOptions = {},
+  { timeoutMs = ACTION_TIMEOUT_MS, ...options }: PreviewOptions = {},
 ): Promise<Preview> {
   const page = await browser.newPage({
     baseURL: process.env.PREVIEW_URL,
@@ -27,7 +28,7 @@ export async function openPreview(
     permissions: ['clipboard-read', 'clipboard-write'],
     ...options,
   });
-  page.setDefaultTimeout(ACTION_TIMEOUT_MS);
+  page.setDefaultTimeout(timeoutMs);
   // Without Metro's sockets, saving a file cannot reload the page in the middle of a test.
   await page.routeWebSocket(/\/(hot|message)\b/, () => undefined);
 
