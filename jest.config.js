@@ -41,6 +41,9 @@ const SWC_TRANSFORMER = [
 /** Reading a global is slow in Jest's sandbox, unless it is injected into each module. */
 const INJECTED_GLOBALS = ['Array', 'Math', 'Number', 'Object'];
 
+/** Jest's default cleanup can overflow the stack in a later test file. */
+const ENVIRONMENT_OPTIONS = { globalsCleanup: 'off' };
+
 /** Suites outside `npm test`. A file named `*.SUITE.test.ts` belongs to the project `SUITE`. */
 const EXTRA_SUITES = ['browser', 'build', 'conformance', 'stress'];
 
@@ -48,6 +51,7 @@ function createNodeProject(displayName, testMatch, excludedSuffixes = []) {
   return {
     displayName,
     testMatch,
+    testEnvironmentOptions: ENVIRONMENT_OPTIONS,
     sandboxInjectedGlobals: INJECTED_GLOBALS,
     testPathIgnorePatterns: [
       '/node_modules/',
@@ -68,6 +72,7 @@ function createNativeProject(platform, preset, testMatch) {
     testPathIgnorePatterns: ['/node_modules/', platform === 'ios' ? '\\.android\\.' : '\\.ios\\.'],
     sandboxInjectedGlobals: INJECTED_GLOBALS,
     testEnvironment: '<rootDir>/apps/mobile/test/setup/SkiaEnvironment.js',
+    testEnvironmentOptions: { ...preset.testEnvironmentOptions, ...ENVIRONMENT_OPTIONS },
     resolver: '<rootDir>/apps/mobile/test/setup/resolveModule.js',
     setupFiles: [
       ...preset.setupFiles,
