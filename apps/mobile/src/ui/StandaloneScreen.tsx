@@ -11,7 +11,7 @@ interface StandaloneScreenProps {
   children: ReactNode;
 }
 
-/** The frame of a screen that replaces the navigator. It has no header and needs no provider. */
+/** The frame of a screen that replaces the navigator. It has no header and uses no services. */
 export function StandaloneScreen({ footer, children }: StandaloneScreenProps): ReactElement {
   return (
     <SafeAreaView style={[styles.screen, { backgroundColor: useTheme().colors.background }]}>

@@ -4,6 +4,11 @@ import { createFakePlatform } from '../../../dev/fakes/createFakePlatform';
 import { openMemoryDatabase } from '../../../dev/node/openMemoryDatabase';
 import { startApp } from '../../startApp';
 
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
 async function startWithNewerDatabase() {
   const database = await openMemoryDatabase();
   database.execSync('PRAGMA user_version = 1000');

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { DATABASE_FILE_NAME } from '../../platform/database/SqlDatabase';
 import type { PlatformServices } from '../../platform/PlatformServices';
@@ -14,7 +15,7 @@ interface StartupErrorScreenProps {
   platform: PlatformServices;
 }
 
-/** Replaces the app when its database cannot be opened. */
+/** Replaces the app, including the router's `SafeAreaProvider`, when the database fails to open. */
 export function StartupErrorScreen({ failure, platform }: StartupErrorScreenProps): ReactElement {
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
@@ -28,27 +29,29 @@ export function StartupErrorScreen({ failure, platform }: StartupErrorScreenProp
   }
 
   return (
-    <StandaloneScreen
-      footer={
-        <Button label="Save a copy of the file" icon="share-outline" onPress={shareDatabase} />
-      }
-    >
-      <EmptyState
-        icon="warning-outline"
-        title="Your hikes could not be opened"
-        message={`${STORAGE_FAILURE_ADVICE[failure]} Nothing was changed or deleted, and nothing is being recorded.`}
+    <SafeAreaProvider>
+      <StandaloneScreen
+        footer={
+          <Button label="Save a copy of the file" icon="share-outline" onPress={shareDatabase} />
+        }
       >
-        {failure === 'corrupt' && (
-          <Text variant="callout" color="secondaryText" isCentered>
-            Save a copy of the file first. Then reinstall the app and restore your latest backup.
-          </Text>
-        )}
-        {errorMessage !== null && (
-          <Text role="alert" variant="callout" color="danger" isCentered>
-            {errorMessage}
-          </Text>
-        )}
-      </EmptyState>
-    </StandaloneScreen>
+        <EmptyState
+          icon="warning-outline"
+          title="Your hikes could not be opened"
+          message={`${STORAGE_FAILURE_ADVICE[failure]} Nothing was changed or deleted, and nothing is being recorded.`}
+        >
+          {failure === 'corrupt' && (
+            <Text variant="callout" color="secondaryText" isCentered>
+              Save a copy of the file first. Then reinstall the app and restore your latest backup.
+            </Text>
+          )}
+          {errorMessage !== null && (
+            <Text role="alert" variant="callout" color="danger" isCentered>
+              {errorMessage}
+            </Text>
+          )}
+        </EmptyState>
+      </StandaloneScreen>
+    </SafeAreaProvider>
   );
 }
