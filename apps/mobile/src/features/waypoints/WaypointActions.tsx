@@ -7,6 +7,7 @@ import { ListRow } from '../../ui/ListRow';
 import { navigateBack } from '../../ui/navigateBack';
 import { Section } from '../../ui/Section';
 import { useRunAction } from '../../ui/useRunAction';
+import { EXPORT_FAILURE_MESSAGE } from '../export/exportFootprints';
 
 export function WaypointActions({ waypoint }: { waypoint: Waypoint }): ReactElement {
   const { waypoints } = useServices();
@@ -29,7 +30,9 @@ export function WaypointActions({ waypoint }: { waypoint: Waypoint }): ReactElem
         icon="share-outline"
         title="Export GPX"
         hasChevron={false}
-        onPress={() => runAction(() => waypoints.exportWaypoints([waypoint]), 'Could not export.')}
+        onPress={() =>
+          runAction(() => waypoints.exportWaypoints([waypoint]), EXPORT_FAILURE_MESSAGE)
+        }
       />
       <DeleteRow
         title="Delete waypoint"

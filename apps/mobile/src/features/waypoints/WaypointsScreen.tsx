@@ -14,6 +14,7 @@ import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { useObservedWhileVisible } from '../../ui/useObservedWhileVisible';
 import { useRunAction } from '../../ui/useRunAction';
+import { EXPORT_FAILURE_MESSAGE } from '../export/exportFootprints';
 import { describeFixProblem } from '../routes/describeFixProblem';
 import { getCurrentFix } from '../routes/getCurrentFix';
 import { useLivePosition } from '../tracking/useLivePosition';
@@ -30,7 +31,7 @@ export const WaypointsScreen = observer(function WaypointsScreen(): ReactElement
       icon="share-outline"
       label="Export waypoints"
       onPress={() =>
-        runAction(() => waypoints.exportWaypoints(waypoints.waypoints), 'Could not export.')
+        runAction(() => waypoints.exportWaypoints(waypoints.waypoints), EXPORT_FAILURE_MESSAGE)
       }
     />
   );
