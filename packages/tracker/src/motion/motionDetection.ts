@@ -77,11 +77,11 @@ export function detectHorizontalMotion(
 export function detectVerticalMotion(
   detection: MotionDetection,
   { heightM, measuredAt }: MeasuredHeight,
-  isUnderWay: boolean,
+  isLogging: boolean,
 ): boolean {
   const anchor = detection.climbAnchor;
   const isAnchorValid = anchor !== null && measuredAt - anchor.measuredAt <= CLIMB_WINDOW_MS;
-  const minClimbM = isUnderWay ? CONTINUING_CLIMB_M : STARTING_CLIMB_M;
+  const minClimbM = isLogging ? CONTINUING_CLIMB_M : STARTING_CLIMB_M;
   const isMoving = isAnchorValid && Math.abs(heightM - anchor.heightM) >= minClimbM;
   if (isMoving || !isAnchorValid) detection.climbAnchor = { heightM, measuredAt };
   return isMoving;

@@ -120,14 +120,15 @@ function detectRideEnd(
   activity: Activity,
   { speedMps, measuredAt }: Velocity,
 ): void {
-  const isCarried = detection.passengerStreak !== null;
-  if (isCarried || speedMps > RIDE_CONTINUATION_SPEED_MPS) detection.lastEvidenceAt = measuredAt;
+  const hasPassengerStreak = detection.passengerStreak !== null;
+  if (hasPassengerStreak || speedMps > RIDE_CONTINUATION_SPEED_MPS)
+    detection.lastEvidenceAt = measuredAt;
 
   const isAutomotive = activity === 'automotive';
   const speedRangeMps = isAutomotive ? WALKING_SPEED_RANGE_MPS : PEDESTRIAN_SPEED_RANGE_MPS;
   const durationMs = isAutomotive ? RIDE_END_WALKING_DURATION_MS : RIDE_END_PEDESTRIAN_DURATION_MS;
   detection.pedestrianStreak =
-    !isCarried && isInRange(speedMps, speedRangeMps)
+    !hasPassengerStreak && isInRange(speedMps, speedRangeMps)
       ? extendStreak(detection.pedestrianStreak, measuredAt)
       : null;
   if (getStreakDurationMs(detection.pedestrianStreak) >= durationMs) detection.isInVehicle = false;
