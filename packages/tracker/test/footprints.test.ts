@@ -34,6 +34,19 @@ describe('segments', () => {
     expect(totals.ascentM).toBe(0);
   });
 
+  it('stores the reason pause after a Pause on foot', () => {
+    const events = insertEvents(
+      simulateLegs([walk(600)]),
+      { type: 'pause', t: getTime(160) },
+      { type: 'resume', t: getTime(320) },
+    );
+
+    expect(getSegmentStartReasons(replayEvents(events).points)).toEqual([
+      'footprintStart',
+      'pause',
+    ]);
+  });
+
   describe('after a Pause with 3 km and 400 m of travel', () => {
     const events = insertEvents(
       simulateLegs([walk(200), walk(3000, { climbM: 400, speedMps: 6.25 }), walk(200)]),
@@ -43,6 +56,13 @@ describe('segments', () => {
 
     it('starts a segment', () => {
       expect(replayEvents(events).footprints[0].segmentCount).toBe(2);
+    });
+
+    it('stores the reason vehicle, because that climb rate indicates a lift', () => {
+      expect(getSegmentStartReasons(replayEvents(events).points)).toEqual([
+        'footprintStart',
+        'vehicle',
+      ]);
     });
 
     it('adds nothing for the travel', () => {
